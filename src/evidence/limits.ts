@@ -1,0 +1,5 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_MANIFEST_SEGMENTS = 5000;
+export const MAX_MANIFEST_BYTES = 64 * MEBIBYTE;
+export const MAX_VIDEO_BYTES = 256 * MEBIBYTE;
