@@ -16,6 +16,8 @@ import type { CameraFacing, ProtectReason, VideoExtension } from '../types/domai
 
 export type SegmentState = 'sealed' | 'pruned' | 'deleted' | 'missing';
 export type UploadState = 'none' | 'queued' | 'uploading' | 'uploaded' | 'failed';
+/** `extend` protects two minutes before and after the impact. */
+export type ImpactDecision = 'keep' | 'extend' | 'release';
 
 const flag = () => integer({ mode: 'boolean' }).notNull().default(false);
 const counter = () => integer().notNull().default(0);
@@ -54,6 +56,9 @@ export const trips = sqliteTable(
   },
   (table) => [
     index('trips_by_time').on(table.userId, table.startedAt),
+    index('trips_open')
+      .on(table.chainId)
+      .where(sql`endedAt IS NULL`),
     index('trips_protected')
       .on(table.userId, table.startedAt)
       .where(sql`protectedCount > 0`),
@@ -95,6 +100,8 @@ export const segments = sqliteTable(
     filePath: text(),
     thumbnailPath: text(),
     protectReason: text().$type<ProtectReason>(),
+    /** Remembers the driver's own protection when the reason `impact` outranks it. */
+    isManuallyProtected: flag(),
     isProtected: integer({ mode: 'boolean' })
       .notNull()
       .generatedAlwaysAs(sql`protectReason IS NOT NULL`),
@@ -111,6 +118,9 @@ export const segments = sqliteTable(
     uniqueIndex('segments_by_chain').on(table.chainId, table.sequence),
     uniqueIndex('segments_by_trip').on(table.tripId, table.index),
     index('segments_by_upload_order').on(table.userId, table.uploadState, desc(table.isProtected)),
+    index('segments_local')
+      .on(table.userId)
+      .where(sql`filePath IS NOT NULL`),
     index('segments_prunable')
       .on(table.userId)
       .where(sql`filePath IS NOT NULL AND protectReason IS NULL`),
@@ -141,6 +151,7 @@ export const impactEvents = sqliteTable(
     /** The inclusive range of segments that it protects. The trip may end before `lastIndex`. */
     firstIndex: integer().notNull(),
     lastIndex: integer().notNull(),
+    decision: text().$type<ImpactDecision>().notNull().default('keep'),
     /** True until the driver has closed the trip summary that lists it. */
     isAwaitingReview: flag(),
   },
@@ -154,7 +165,6 @@ export const impactEvents = sqliteTable(
 export const userTotals = sqliteTable('user_totals', {
   userId: text().primaryKey(),
   localBytes: counter(),
-  localDurationMs: counter(),
   protectedBytes: counter(),
   /** Segments with a local file and no completed upload. */
   notUploadedCount: counter(),
@@ -222,7 +232,7 @@ export const pendingProtections = sqliteTable(
     index: integer().notNull(),
     reason: text().$type<ProtectReason>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.tripId, table.index] })],
+  (table) => [primaryKey({ columns: [table.tripId, table.index, table.reason] })],
 );
 
 export type Trip = typeof trips.$inferSelect;

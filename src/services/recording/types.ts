@@ -1,6 +1,6 @@
 import type { Observable } from '@legendapp/state';
 
-import type { ImpactEvent, Trip } from '../../database/schema';
+import type { ImpactDecision, ImpactEvent, Trip } from '../../database/schema';
 import type { ProtectReason, Unsubscribe } from '../../types/domain';
 import type { LocationFix, RecorderStatus } from '../platform';
 
@@ -51,8 +51,6 @@ export interface RecoveryReport {
 export interface SummaryImpact extends ImpactEvent {
   /** The segment that shows the impact, to open in Playback. */
   segmentId: string | null;
-  /** `extend` protects two minutes before and after. */
-  decision: 'keep' | 'extend' | 'release';
 }
 
 export interface TripSummary {
@@ -78,7 +76,7 @@ export interface RecordingService {
   /** Keeps `gps$` live while idle, until the returned function is called. */
   watchLocation(): Unsubscribe;
   /** Takes effect at once, and can be changed again until the summary is dismissed. */
-  decideImpacts(impactIds: readonly string[], decision: SummaryImpact['decision']): void;
+  decideImpacts(impactIds: readonly string[], decision: ImpactDecision): void;
   dismissTripSummary(): void;
   dismissStopReason(): void;
   dismissRecoveryReport(): void;
