@@ -11,6 +11,7 @@ export type EvidenceErrorCode =
   | 'manifest_not_found'
   | 'multiple_manifests'
   | 'invalid_archive'
+  | 'archive_too_large'
   | 'unreadable_file'
   | 'invalid_keys';
 

@@ -6,6 +6,7 @@ export {
   computeGpsDigest,
   computeLinkHash,
   EMPTY_FILE_HASH,
+  EMPTY_GPS_DIGEST,
   isInterrupted,
   ZERO_HASH,
   type HashText,
@@ -26,7 +27,11 @@ export {
   type Warning,
 } from './result';
 export {
+  gpsSampleSchema,
+  linkSchema,
   MANIFEST_FORMAT,
+  receiptKeysSchema,
+  receiptSchema,
   type GpsSample,
   type Link,
   type Manifest,

@@ -40,7 +40,7 @@ const timeSchema = z
   .string()
   .refine(isEvidenceTime, 'expected a UTC time such as 2027-01-09T08:41:00.120Z');
 
-const gpsSampleSchema = z.object({
+export const gpsSampleSchema = z.object({
   t: timeSchema,
   lat: z.number(),
   lon: z.number(),
@@ -48,7 +48,7 @@ const gpsSampleSchema = z.object({
   accuracyM: z.number().nullable(),
 });
 
-const linkSchema = z.object({
+export const linkSchema = z.object({
   id: idSchema,
   tripId: idSchema,
   index: countSchema,
@@ -61,7 +61,7 @@ const linkSchema = z.object({
   linkHash: hashSchema,
 });
 
-const receiptSchema = z.object({
+export const receiptSchema = z.object({
   keyId: keyIdSchema,
   receivedAt: timeSchema,
   signature: createHexSchema(128),

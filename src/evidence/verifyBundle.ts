@@ -32,7 +32,8 @@ export interface BundleVerification<File extends SuppliedFile> {
 }
 
 const VIDEO_PATH_PATTERN = /^[^/]+\.(mp4|mov)$/i;
-const COMPANION_PATHS = Object.values(BUNDLE_FILE_NAMES).map((name) => name.toLowerCase());
+const { checksums, route, readme } = BUNDLE_FILE_NAMES;
+const COMPANION_PATHS: readonly string[] = [checksums, route, readme];
 
 function checkVideoSize({ path, sizeBytes }: SuppliedFile): void {
   if (sizeBytes <= MAX_VIDEO_BYTES) return;
@@ -100,7 +101,7 @@ export async function verifyBundle<File extends SuppliedFile>({
 
   const coveredFiles = new Set(videosBySegment.values());
   const uncoveredFiles = suppliedFiles.filter(
-    (file) => !coveredFiles.has(file) && !COMPANION_PATHS.includes(file.path.toLowerCase()),
+    (file) => !coveredFiles.has(file) && !COMPANION_PATHS.includes(file.path),
   );
   const range = getCoveredRange(segments);
   const warnings: Warning[] = [...chainResult.warnings];
