@@ -1,0 +1,1 @@
+export { BackupStorageScreen as default } from '../src/screens/BackupStorageScreen';

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { InlineError } from './InlineError';
+import { ModalPanel } from './ModalPanel';
+import { Text } from './Text';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  errorMessage?: string | null;
+  /** Stacked above the closing button. The dialog cannot be closed while one is busy. */
+  actions?: ButtonProps[];
+  /** The label of the closing button: "Cancel" by default, and null for no such button. */
+  closeLabel?: string | null;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  icon,
+  tone,
+  errorMessage,
+  actions = [],
+  closeLabel,
+  onClose,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  if (!isVisible) return null;
+  const isBusy = actions.some((action) => action.isBusy);
+
+  return (
+    <ModalPanel label={title} position="center" onClose={() => !isBusy && onClose()}>
+      <View style={styles.content}>
+        {icon && <IconTile icon={icon} tone={tone} size="medium" />}
+        <View style={styles.group}>
+          <Text role="heading" variant="subheading">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="label" color="secondaryText">
+              {message}
+            </Text>
+          )}
+        </View>
+        {children}
+        <InlineError message={errorMessage} />
+        <View style={styles.group}>
+          {actions.map((action) => (
+            <Button key={action.label} isDisabled={isBusy && !action.isBusy} {...action} />
+          ))}
+          {closeLabel !== null && (
+            <Button
+              variant="secondary"
+              label={closeLabel ?? t('common.cancel')}
+              isDisabled={isBusy}
+              onPress={onClose}
+            />
+          )}
+        </View>
+      </View>
+    </ModalPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, gap: spacing.md },
+  group: { gap: spacing.sm },
+});

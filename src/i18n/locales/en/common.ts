@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'Roadseal',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Try again',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  language: 'Language',
+  clipCount_one: '{{count}} clip',
+  clipCount_other: '{{count}} clips',
+};
