@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Segment } from '../../services/segments/types';
+import { spacing } from '../../theme';
+import { isAwaitingUpload } from '../../utils/segmentStatus';
+import { Button, Icon, Text } from '../ui';
+
+interface BackupReminderProps {
+  segments: readonly Segment[];
+  onUploadNow: (segmentIds: string[]) => void;
+}
+
+/** Says how many protected segments have no backup. Nothing is drawn when all have one. */
+export function BackupReminder({ segments, onUploadNow }: BackupReminderProps) {
+  const { t } = useTranslation();
+  const atRisk = segments.filter(
+    ({ isProtected, uploadState }) => isProtected && uploadState !== 'uploaded',
+  );
+  if (atRisk.length === 0) return null;
+
+  const segmentIds = atRisk.filter(isAwaitingUpload).map(({ id }) => id);
+  const isUploading = atRisk.some(({ uploadState }) => uploadState === 'uploading');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.message}>
+        <Icon name="cloud-offline" size={18} color="warning" />
+        <Text variant="caption" color="warning" isBold style={styles.text}>
+          {t('clips.protectedNotBackedUp', { count: atRisk.length })}
+        </Text>
+      </View>
+      {segmentIds.length > 0 && (
+        <Button
+          size="small"
+          variant="tinted"
+          label={t(isUploading ? 'clips.upload.uploading' : 'clips.uploadNow.action')}
+          isBusy={isUploading}
+          onPress={() => onUploadNow(segmentIds)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1, minWidth: 130, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

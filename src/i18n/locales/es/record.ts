@@ -1,0 +1,139 @@
+import type { Translation } from '../../types';
+import type { record as source } from '../en/record';
+
+export const record: Translation<typeof source> = {
+  status: {
+    idle: 'Listo',
+    starting: 'Iniciando…',
+    recording: 'REC {{elapsed}}',
+    recordingLabel: 'Grabando, {{elapsed}}',
+    interrupted: 'En pausa',
+    stopping: 'Sellando…',
+  },
+  gps: {
+    good: 'GPS ±{{accuracy}}',
+    weak: 'GPS débil',
+    searching: 'Buscando GPS…',
+    none: 'Sin GPS',
+    allow: 'Sin GPS. Permitir la ubicación',
+  },
+  freeStorage: '{{size}} libres',
+  loopKeeps: 'Bucle de {{duration}}',
+  sealedCount_one: '{{count}} clip sellado',
+  sealedCount_other: '{{count}} clips sellados',
+  speedUnknown: 'Velocidad desconocida',
+  start: 'Empezar a grabar',
+  stop: 'Detener la grabación',
+  protect: 'Proteger',
+  protectHint: 'Conserva los clips de antes, durante y después de este momento',
+  camera: {
+    rear: 'Trasera',
+    front: 'Frontal',
+    rearLabel: 'Cámara trasera. Cambiar a la frontal',
+    frontLabel: 'Cámara frontal. Cambiar a la trasera',
+  },
+  audio: {
+    on: 'Con audio',
+    off: 'Sin audio',
+  },
+  announcements: 'Avisos',
+  announcementsUnread_one: 'Avisos, {{count}} sin leer',
+  announcementsUnread_other: 'Avisos, {{count}} sin leer',
+  dim: {
+    start: 'Atenuar la pantalla',
+    end: 'Toca para iluminar',
+  },
+  cameraDenied: {
+    title: 'El acceso a la cámara está desactivado',
+    body: 'Roadseal necesita la cámara para grabar tu trayecto. Tus clips guardados siguen aquí.',
+  },
+  microphoneDenied: {
+    title: 'El acceso al micrófono está desactivado',
+  },
+  stayOnScreen: {
+    title: 'Mantén Roadseal en pantalla',
+    body: 'El iPhone solo deja grabar a las apps que están en pantalla. Si cambias de app o lo bloqueas, Roadseal sella el clip, te avisa y continúa cuando vuelves.',
+    confirm: 'Entendido, empezar',
+  },
+  notice: {
+    more_one: '{{count}} aviso más',
+    more_other: '{{count}} avisos más',
+    impact: {
+      title: 'Impacto detectado · {{force}}',
+      body: 'Los clips de antes, durante y después están protegidos.',
+    },
+    protected: {
+      title: 'Protegido',
+      body: 'Se conservan los clips de antes, durante y después.',
+    },
+    microphonePaused: {
+      title: 'Micrófono en pausa',
+      body: 'Lo usa una llamada u otra app. El vídeo sigue grabándose.',
+    },
+    cameraInterrupted: {
+      title: 'Cámara interrumpida',
+      body: 'El último clip está sellado. La grabación seguirá en cuanto la cámara quede libre.',
+    },
+    stalled: {
+      title: 'No se está guardando vídeo',
+      body: 'La cámara no responde. Cuando sea seguro, detén la grabación y vuelve a empezar.',
+    },
+    hot: {
+      title: 'El teléfono está muy caliente',
+      body: 'La grabación sigue con menos calidad. Apártalo del sol.',
+    },
+    storageLow: {
+      title: 'Queda poco espacio',
+      body: 'Se quitan los clips sin proteger más antiguos para hacer sitio.',
+    },
+    loopCrowded: {
+      title: 'Los clips protegidos llenan el bucle',
+      body: 'Ahora solo conserva {{duration}} de conducción.',
+      action: 'Ampliar a {{size}}',
+    },
+    clockAhead: {
+      title: 'El reloj del teléfono va adelantado',
+      body: 'Pon la fecha y la hora en automático para que se pueda confirmar la hora de tus clips.',
+    },
+    storageFull: {
+      title: 'Almacenamiento lleno: libera espacio o desprotege clips',
+      body: 'Roadseal no está grabando. Todo lo anterior está sellado.',
+    },
+    overheated: {
+      title: 'Detenida: el teléfono está muy caliente',
+      body: 'Todo lo anterior está sellado. Deja que se enfríe y vuelve a empezar.',
+    },
+    failed: {
+      title: 'La grabación se detuvo de forma inesperada',
+      body: 'Los clips anteriores están sellados. Vuelve a empezar cuando sea seguro.',
+    },
+    startFailed: {
+      title: 'No se pudo empezar a grabar',
+      body: 'Cierra otras apps que usen la cámara e inténtalo de nuevo.',
+    },
+    recovered: {
+      title: 'Tu última grabación se cortó',
+      sealed: 'Roadseal se cerró mientras grababa. El último clip se recuperó y se selló.',
+      missing:
+        'Roadseal se cerró mientras grababa. El último clip no se pudo leer y figura como Ausente.',
+      closed: 'Roadseal se cerró mientras grababa. Todos los clips anteriores están sellados.',
+    },
+    viewClips: 'Ver clips',
+  },
+  summary: {
+    title: 'Trayecto sellado',
+    impacts_one: '{{count}} impacto',
+    impacts_other: '{{count}} impactos',
+    explanation: 'Los baches también cuentan. Libera lo que no fue nada; el resto sigue protegido.',
+    keep: 'Conservar',
+    keepAround: 'Conservar dos minutos antes y después',
+    release: 'Liberar',
+    releaseAll: 'Liberar todos',
+    watch: 'Ver el impacto de las {{time}}',
+    share: 'Compartir pruebas',
+    backedUp: 'Los clips protegidos tienen copia',
+    decision: 'Qué conservar',
+    kept: 'Conservado',
+    released: 'Liberado',
+  },
+};

@@ -1,0 +1,136 @@
+import type { Translation } from '../../types';
+import type { record as source } from '../en/record';
+
+export const record: Translation<typeof source> = {
+  status: {
+    idle: '待機中',
+    starting: '開始中…',
+    recording: 'REC {{elapsed}}',
+    recordingLabel: '録画中、{{elapsed}}',
+    interrupted: '一時停止中',
+    stopping: '封印中…',
+  },
+  gps: {
+    good: 'GPS ±{{accuracy}}',
+    weak: 'GPS微弱',
+    searching: 'GPS検索中…',
+    none: 'GPSなし',
+    allow: 'GPSなし。位置情報を許可',
+  },
+  freeStorage: '空き {{size}}',
+  loopKeeps: '{{duration}}を保持',
+  sealedCount_other: '{{count}}件を封印',
+  speedUnknown: '速度不明',
+  start: '録画を開始',
+  stop: '録画を停止',
+  protect: '保護',
+  protectHint: '現在とその前後のクリップを残します',
+  camera: {
+    rear: '背面',
+    front: '前面',
+    rearLabel: '背面カメラ。前面カメラに切り替え',
+    frontLabel: '前面カメラ。背面カメラに切り替え',
+  },
+  audio: {
+    on: '音声オン',
+    off: '音声オフ',
+  },
+  announcements: 'お知らせ',
+  announcementsUnread_other: 'お知らせ、未読{{count}}件',
+  dim: {
+    start: '画面を暗くする',
+    end: 'タップで明るくなります',
+  },
+  cameraDenied: {
+    title: 'カメラへのアクセスがオフです',
+    body: '走行を録画するにはカメラが必要です。保存済みのクリップはそのまま残っています。',
+  },
+  microphoneDenied: {
+    title: 'マイクへのアクセスがオフです',
+  },
+  stayOnScreen: {
+    title: 'Roadsealを表示したままにしてください',
+    body: 'iPhoneでは、画面に表示中のアプリしか撮影できません。アプリを切り替えたりロックしたりすると、クリップを封印してお知らせし、戻ると録画を再開します。',
+    confirm: '了解して開始',
+  },
+  notice: {
+    more_other: 'ほか{{count}}件のお知らせ',
+    impact: {
+      title: '衝撃を検知 · {{force}}',
+      body: '衝撃時とその前後のクリップを保護しました。',
+    },
+    protected: {
+      title: '保護しました',
+      body: '現在とその前後のクリップを残します。',
+    },
+    microphonePaused: {
+      title: 'マイクが一時停止中',
+      body: '通話またはほかのアプリが使用中です。映像の録画は続いています。',
+    },
+    cameraInterrupted: {
+      title: 'カメラが中断されました',
+      body: '直前のクリップは封印済みです。カメラが使えるようになり次第、録画を再開します。',
+    },
+    stalled: {
+      title: '映像が保存されていません',
+      body: 'カメラが応答していません。安全な場所で停止し、もう一度開始してください。',
+    },
+    hot: {
+      title: '端末が高温です',
+      body: '画質を下げて録画を続けます。直射日光を避けてください。',
+    },
+    storageLow: {
+      title: '空き容量が少なくなっています',
+      body: '保護されていない古いクリップから削除して容量を確保します。',
+    },
+    loopCrowded: {
+      title: '保護クリップが容量を圧迫しています',
+      body: '保持できる走行映像は残り{{duration}}です。',
+      action: '{{size}}に増やす',
+    },
+    clockAhead: {
+      title: '端末の時計が進んでいます',
+      body: 'クリップの時刻を証明できるよう、日付と時刻を自動設定にしてください。',
+    },
+    storageFull: {
+      title: '容量がいっぱいです – 空きを増やすか保護を解除してください',
+      body: '録画は停止しています。ここまでの映像はすべて封印済みです。',
+    },
+    overheated: {
+      title: '高温のため録画を停止しました',
+      body: 'ここまでの映像は封印済みです。端末を冷ましてから再開してください。',
+    },
+    failed: {
+      title: '録画が予期せず停止しました',
+      body: 'それまでのクリップは封印済みです。安全な場所で再開してください。',
+    },
+    startFailed: {
+      title: '録画を開始できませんでした',
+      body: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
+    },
+    recovered: {
+      title: '前回の録画が途中で止まりました',
+      sealed: '録画中にRoadsealが終了しました。最後のクリップは復元して封印しました。',
+      missing:
+        '録画中にRoadsealが終了しました。最後のクリップは読み取れず、「欠落」と記録しました。',
+      closed: '録画中にRoadsealが終了しました。それまでのクリップはすべて封印済みです。',
+    },
+    viewClips: 'クリップを見る',
+  },
+  summary: {
+    title: '走行を封印しました',
+    impacts_other: '衝撃 {{count}}回',
+    explanation:
+      '路面の段差も検知されます。問題のないものは解除してください。残りは保護されたままです。',
+    keep: '残す',
+    keepAround: '前後2分も残す',
+    release: '解除',
+    releaseAll: 'すべて解除',
+    watch: '{{time}}の衝撃を再生',
+    share: '証拠を共有',
+    backedUp: '保護したクリップはバックアップ済みです',
+    decision: '残す範囲',
+    kept: '保護中',
+    released: '解除済み',
+  },
+};

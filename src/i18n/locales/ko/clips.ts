@@ -1,0 +1,95 @@
+import type { Translation } from '../../types';
+import type { clips as source } from '../en/clips';
+
+export const clips: Translation<typeof source> = {
+  title: '클립',
+  storageUsed: '{{cap}} 중 {{used}} 사용',
+  filter: {
+    label: '표시',
+    all: '전체',
+    protected: '보호됨',
+    notUploaded: '업로드 안 됨',
+  },
+  empty: {
+    all: {
+      title: '아직 녹화가 없습니다 – 주행을 시작하세요',
+      body: '30초마다 봉인된 주행 기록이 여기에 표시됩니다.',
+      action: '녹화하러 가기',
+    },
+    protected: {
+      title: '보호된 클립이 없습니다',
+      body: '충격이 감지되거나 보호를 누른 클립은 덮어쓰지 않습니다.',
+    },
+    notUploaded: {
+      title: '업로드할 클립이 없습니다',
+      body: '이 휴대폰의 클립이 모두 백업되었습니다.',
+    },
+    showAll: '모든 클립 보기',
+  },
+  chain: {
+    sealed: '봉인됨',
+    intact: '원본 그대로',
+    modified: '변조됨',
+    missing: '누락',
+    pruned: '정리됨',
+    deleted: '삭제됨',
+  },
+  backupOnly: '백업에만 있음',
+  protection: {
+    impact: '충격',
+    manual: '보호됨',
+  },
+  upload: {
+    none: '백업 안 됨',
+    queued: '업로드 대기 중',
+    uploading: '업로드 중',
+    uploaded: '백업됨',
+    failed: '업로드 실패',
+  },
+  trip: {
+    recording: '녹화 중',
+    menu: '{{time}} 주행 메뉴',
+    protect: '주행 전체 보호',
+    release: '주행 전체 보호 해제',
+    verify: '주행 검증',
+    export: '주행 내보내기',
+    delete: '주행 삭제',
+  },
+  clip: {
+    title: '클립 {{number}} · {{time}}',
+    menu: '{{time}} 클립 메뉴',
+    protect: '보호',
+    protectAround: '앞뒤 2분까지 보호',
+    release: '보호 해제',
+    restore: '백업에서 복원',
+    verify: '검증',
+    export: '내보내기',
+    delete: '삭제',
+  },
+  uploadNow: {
+    action: '지금 업로드',
+    title: '지금 {{size}}를 업로드할까요?',
+    body_other: '클립 {{count}}개를 먼저 올립니다. Wi-Fi가 없으면 모바일 데이터를 사용합니다.',
+    offline: '오프라인 상태입니다. 연결되는 즉시 업로드합니다.',
+  },
+  delete: {
+    title_other: '클립 {{count}}개를 삭제할까요?',
+    body: '영상과 GPS 위치가 삭제됩니다. 봉인은 남아 있어 검증에서 삭제된 사실이 표시됩니다.',
+    protectedClip: '보호된 클립입니다. 증거가 될 수 있습니다.',
+    protectedCount_other: '그중 {{count}}개는 보호된 클립입니다. 증거가 될 수 있습니다.',
+    onlyCopy: '백업이 없어 되돌릴 수 없습니다.',
+    someOnlyCopy_other: '클립 {{count}}개는 백업이 없어 복원할 수 없습니다.',
+    phone: '이 휴대폰에서 삭제',
+    phoneAndBackup: '이 휴대폰과 백업에서 삭제',
+    backup: '백업에서 삭제',
+    offline: '오프라인 상태입니다. 백업은 다시 연결되면 삭제됩니다.',
+    progressTitle: '삭제 중…',
+    progress: '{{completed}}/{{total}}',
+  },
+  protectedNotBackedUp_other: '보호된 클립 {{count}}개가 아직 백업되지 않았습니다',
+  restore: {
+    title_other: '백업에서 클립 {{count}}개 복원',
+    body: '내려받은 영상을 봉인과 대조한 뒤, 덮어쓰지 않도록 보호합니다.',
+    action: '{{size}} 다운로드',
+  },
+};
