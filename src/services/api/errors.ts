@@ -18,6 +18,8 @@ export type ErrorCode =
   | 'quota_exceeded'
   /** The backup has no video for the segment. */
   | 'not_in_backup'
+  /** The server accepts no second upload of a segment that was deleted from the backup. */
+  | 'removed_from_backup'
   /** The downloaded video does not match its sealed hash. */
   | 'backup_damaged'
   /** The phone has too little free space. */

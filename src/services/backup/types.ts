@@ -15,11 +15,12 @@ export interface BackupCleanupResult {
   freedBytes: number;
 }
 
-export type ImportState =
-  | { status: 'idle' }
-  | { status: 'importing' }
-  /** The import is retried by itself. */
-  | { status: 'failed'; errorCode: ErrorCode };
+export interface ImportState {
+  /** A failed import is retried by itself. */
+  status: 'idle' | 'importing' | 'failed';
+  /** Set while `status` is `failed`. */
+  errorCode?: ErrorCode;
+}
 
 /**
  * Also runs by itself: metadata sync, queued deletions, the standing rule of the settings, and the
@@ -32,6 +33,8 @@ export interface BackupService {
   refreshUsage(): Promise<void>;
   /** Lists the backup again and adds the trips that this phone does not know. */
   importTrips(): Promise<void>;
+  /** Resolves when the server knows every link, queued deletion and metadata change. */
+  flushChanges(): Promise<void>;
   /** Spares protected segments and those of active shares. Files on the phone stay. */
   deleteUnprotected(olderThanDays: number): Promise<BackupCleanupResult>;
   /**

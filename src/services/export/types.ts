@@ -1,12 +1,8 @@
 import type { GpsSample, VerificationResult } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
+import type { SegmentRange } from '../segments/types';
 
-/** Consecutive segments of one trip, both ends included. */
-export interface ExportRange {
-  tripId: string;
-  firstIndex: number;
-  lastIndex: number;
-}
+export type ExportRange = SegmentRange;
 
 export type ExportScope = 'segment' | 'incident' | 'trip';
 
@@ -33,6 +29,8 @@ export interface ExportSummary {
   backupOnlyBytes: number;
   /** Videos that a share link needs uploaded first; pass them to `uploads.uploadNow`. */
   notBackedUpSegmentIds: string[];
+  /** Videos on the phone that were deleted from the backup, so a share link cannot show them. */
+  removedFromBackupCount: number;
   /** The route that the reviewer will see: the samples of segments with a video. */
   gpsSamples: GpsSample[];
   impacts: { timeMs: number; peakG: number }[];

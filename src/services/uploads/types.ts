@@ -18,16 +18,18 @@ export type UploadStatus =
   /** Only failed segments remain. */
   | 'failed';
 
-export type UploadErrorCode =
-  | 'network_unavailable'
-  | 'server_unavailable'
-  /** The bytes changed in transit, so the upload starts again. */
-  | 'transfer_corrupted'
-  /** The local file no longer matches its sealed hash. Fails without a retry. */
-  | 'file_modified'
-  /** The local file is gone. Fails without a retry. */
-  | 'file_missing'
-  | 'unexpected';
+export const UPLOAD_ERROR_CODES = [
+  'network_unavailable',
+  'server_unavailable',
+  // The bytes changed in transit, so the upload starts again.
+  'transfer_corrupted',
+  // The local file no longer matches its sealed hash. Fails without a retry.
+  'file_modified',
+  // The local file is gone. Fails without a retry.
+  'file_missing',
+  'unexpected',
+] as const;
+export type UploadErrorCode = (typeof UPLOAD_ERROR_CODES)[number];
 
 export interface UploadItem {
   segmentId: string;
@@ -47,6 +49,8 @@ export interface UploadItem {
 }
 
 export interface UploadSummary {
+  /** Increases on every change of the queue or of one of its items. */
+  revision: number;
   status: UploadStatus;
   /** Queued and uploading segments. */
   pendingCount: number;
@@ -67,7 +71,7 @@ export interface UploadSummary {
 }
 
 export interface UploadService {
-  /** Is set anew on every change of the queue, so a list requeries when it changes. */
+  /** Changes with every item, so a list requeries when it does. */
   readonly summary$: ObservableReadable<UploadSummary>;
   /** Uploading segments, then queued ones in upload order, then failed ones. */
   listQueuedItems(limit: number): UploadItem[];
@@ -86,4 +90,6 @@ export interface UploadService {
   startBackUpNow(): Promise<void>;
   /** Lets the screen sleep again. The queue goes on. */
   stopBackUpNow(): void;
+  /** Starts what is due. Resolves when no transfer is running, or when `signal` aborts. */
+  waitUntilIdle(signal: AbortSignal): Promise<void>;
 }

@@ -1,0 +1,18 @@
+import { and, eq } from 'drizzle-orm';
+
+import { segments } from '../../database/schema';
+import type { SessionContext } from '../auth/dependencies';
+
+/** Records that the server no longer has these videos, so that no screen calls them backed up. */
+export function markRemovedFromBackup(context: SessionContext, segmentIds: readonly string[]) {
+  context.platform.database.transaction((transaction) => {
+    for (const segmentId of segmentIds) {
+      transaction
+        .update(segments)
+        .set({ uploadState: 'none' })
+        .where(and(eq(segments.id, segmentId), eq(segments.userId, context.session.userId)))
+        .run();
+    }
+  });
+  context.segments.notifyChange();
+}

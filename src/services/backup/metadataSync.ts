@@ -1,0 +1,107 @@
+import { and, eq, gte, isNotNull, lte, notInArray, sql } from 'drizzle-orm';
+
+import { gpsTracks, impactEvents, segments, trips, type Segment } from '../../database/schema';
+import { isProblem } from '../api/errors';
+import type { Schemas } from '../api/types';
+import type { SessionContext } from '../auth/dependencies';
+import { sendChainLinks } from '../receipts/linkSync';
+import { reportError } from '../reportError';
+import { markRemovedFromBackup } from './backupRecords';
+
+/** A segment's metadata waits for its link, and for the start of its video's upload. */
+function findUnsentSegment({ platform, session }: SessionContext): Segment | undefined {
+  return platform.database
+    .select()
+    .from(segments)
+    .where(
+      and(
+        eq(segments.userId, session.userId),
+        // A bound parameter would keep SQLite from using the partial index.
+        sql`pendingMetadataChanges > 0`,
+        isNotNull(segments.receipt),
+        notInArray(segments.uploadState, ['queued', 'failed']),
+      ),
+    )
+    .limit(1)
+    .get();
+}
+
+function buildMetadata(context: SessionContext, segment: Segment): Schemas['SegmentMetadata'] {
+  const { database } = context.platform;
+  const { id, tripId, index, state, sizeBytes, camera, hasAudio } = segment;
+  const trip = database.select().from(trips).where(eq(trips.id, tripId)).get();
+  const track = database.select().from(gpsTracks).where(eq(gpsTracks.segmentId, id)).get();
+  const impacts = database
+    .select()
+    .from(impactEvents)
+    .where(
+      and(
+        eq(impactEvents.tripId, tripId),
+        lte(impactEvents.firstIndex, index),
+        gte(impactEvents.lastIndex, index),
+      ),
+    )
+    .all();
+  return {
+    state,
+    sizeBytes,
+    camera,
+    hasAudio,
+    protectReason: segment.protectReason,
+    fileExtension: segment.fileExtension,
+    utcOffsetMinutes: trip?.utcOffsetMinutes ?? 0,
+    impactEvents: impacts.map(({ id: impactId, t, peakG, firstIndex, lastIndex }) => ({
+      id: impactId,
+      t,
+      peakG,
+      segmentIds: context.segments
+        .getSegments({ tripId, firstIndex, lastIndex })
+        .map((member) => member.id),
+    })),
+    // A route goes no further than its footage.
+    gpsSamples: segment.uploadState === 'none' ? null : (track?.samples ?? null),
+  };
+}
+
+/** Every refusal that a retry cannot change is settled here, so one segment never blocks the rest. */
+async function sendMetadata(context: SessionContext, segment: Segment): Promise<void> {
+  const metadata = buildMetadata(context, segment);
+  const putMetadata = (body: Schemas['SegmentMetadata']) =>
+    context.session.sendRequest((api) => api.putSegmentMetadata(segment.id, body));
+  try {
+    await putMetadata(metadata);
+  } catch (error) {
+    if (isProblem(error, 'segment_deleted')) {
+      markRemovedFromBackup(context, [segment.id]);
+    } else if (isProblem(error, 'not_found')) {
+      // The server has lost a link that it once confirmed.
+      const isLinked = await sendChainLinks(context, segment.chainId, segment.sequence);
+      if (isLinked) await putMetadata(metadata);
+    } else if (isProblem(error, 'gps_digest_mismatch')) {
+      reportError(`backing up the GPS samples of segment ${segment.id}`, error);
+      await putMetadata({ ...metadata, gpsSamples: null });
+    } else if (isProblem(error, 'invalid_request')) {
+      reportError(`backing up the metadata of segment ${segment.id}`, error);
+    } else {
+      throw error;
+    }
+  }
+}
+
+/** Sends every changed report: state, protection, impacts and GPS samples. */
+export async function sendPendingMetadata(context: SessionContext): Promise<void> {
+  for (let segment = findUnsentSegment(context); segment; segment = findUnsentSegment(context)) {
+    await sendMetadata(context, segment);
+    // A change made during the request leaves the count above zero.
+    context.platform.database
+      .update(segments)
+      .set({ pendingMetadataChanges: 0 })
+      .where(
+        and(
+          eq(segments.id, segment.id),
+          eq(segments.pendingMetadataChanges, segment.pendingMetadataChanges),
+        ),
+      )
+      .run();
+  }
+}

@@ -1,0 +1,98 @@
+import type { Segment } from '../../database/schema';
+import { getCoveredRange, getSegmentRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
+import { ServiceError } from '../api/errors';
+import type { SegmentsService, TripDetail } from '../segments/types';
+import type { ExportChoices, ExportRange, ExportSummary } from './types';
+
+/** Where an export takes a segment's video from. A damaged local file yields to its backup. */
+export function findVideoSource(segment: Segment): 'phone' | 'backup' | null {
+  const { filePath, verifiedStatus, uploadState } = segment;
+  const hasFile = filePath !== null && verifiedStatus !== 'missing';
+  if (hasFile && verifiedStatus !== 'modified') return 'phone';
+  if (uploadState === 'uploaded') return 'backup';
+  return hasFile ? 'phone' : null;
+}
+
+export function isAwaitingUpload({ uploadState }: Segment): boolean {
+  return uploadState !== 'uploaded' && uploadState !== 'none';
+}
+
+export function sumSizeBytes(segments: readonly Segment[]): number {
+  return segments.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
+export function checkRangeLength(segments: readonly Segment[]): void {
+  if (segments.length <= MAX_MANIFEST_SEGMENTS) return;
+  const message = `expected at most ${MAX_MANIFEST_SEGMENTS} segments, found ${segments.length}`;
+  throw new ServiceError('range_too_long', message);
+}
+
+/** The trip's segments within `range`, and the impacts that happened during them. */
+export function getRangeDetail(segmentsService: SegmentsService, range: ExportRange): TripDetail {
+  const { tripId, firstIndex, lastIndex } = range;
+  const detail = segmentsService.getTripDetail(tripId);
+  const segments = detail?.segments.filter(
+    ({ index }) => index >= firstIndex && index <= lastIndex,
+  );
+  if (!detail || !segments?.length) {
+    throw new ServiceError('no_video', `trip ${tripId}: no segment in ${firstIndex}..${lastIndex}`);
+  }
+  const { startMs, endMs } = getCoveredRange(segments);
+  const impacts = detail.impacts.filter(
+    ({ t }) => Date.parse(t) >= startMs && Date.parse(t) <= endMs,
+  );
+  return { trip: detail.trip, segments, impacts };
+}
+
+function findIncidentSegment({ segments, impacts }: TripDetail): Segment | undefined {
+  const [strongest] = [...impacts].sort((first, second) => second.peakG - first.peakG);
+  const impactSegment =
+    strongest &&
+    segments.find((segment) => getSegmentRange(segment).endMs > Date.parse(strongest.t));
+  return impactSegment ?? segments.find(({ isProtected }) => isProtected);
+}
+
+export function getExportChoices(
+  segmentsService: SegmentsService,
+  target: { segmentId: string } | { tripId: string },
+): ExportChoices | null {
+  const chosen = 'segmentId' in target ? segmentsService.getSegment(target.segmentId) : null;
+  const tripId = 'tripId' in target ? target.tripId : chosen?.tripId;
+  const detail = tripId === undefined ? null : segmentsService.getTripDetail(tripId);
+  const first = detail?.segments[0];
+  const last = detail?.segments.at(-1);
+  if (!detail || !first || !last) return null;
+
+  const incident = chosen ?? findIncidentSegment(detail);
+  const anchor = incident ?? first;
+  const segment = { tripId: anchor.tripId, firstIndex: anchor.index, lastIndex: anchor.index };
+  return {
+    ranges: {
+      segment,
+      incident: segmentsService.getSurroundingRange(anchor.id) ?? segment,
+      trip: { ...segment, firstIndex: first.index, lastIndex: last.index },
+    },
+    anchorSegmentId: anchor.id,
+    defaultScope: incident ? 'incident' : 'trip',
+  };
+}
+
+export function summarizeRange({ trip, segments, impacts }: TripDetail): ExportSummary {
+  const { startMs, endMs } = getCoveredRange(segments);
+  const videos = segments.filter((segment) => findVideoSource(segment) !== null);
+  const backupOnly = videos.filter((segment) => findVideoSource(segment) === 'backup');
+  return {
+    startedAtMs: startMs,
+    endedAtMs: endMs,
+    utcOffsetMinutes: trip.utcOffsetMinutes,
+    segmentCount: segments.length,
+    videoCount: videos.length,
+    sizeBytes: sumSizeBytes(videos),
+    backupOnlyCount: backupOnly.length,
+    backupOnlyBytes: sumSizeBytes(backupOnly),
+    notBackedUpSegmentIds: segments.filter(isAwaitingUpload).map(({ id }) => id),
+    removedFromBackupCount: videos.filter(({ uploadState }) => uploadState === 'none').length,
+    gpsSamples: videos.flatMap(({ gpsSamples }) => gpsSamples ?? []),
+    impacts: impacts.map(({ t, peakG }) => ({ timeMs: Date.parse(t), peakG })),
+  };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { ServiceError } from '../api/errors';
+import type { BackupDependencies } from '../auth/dependencies';
+import type { BackupService } from '../backup/types';
+import { checkRangeLength, isAwaitingUpload } from '../export/exportRanges';
+import type { ShareService } from './types';
+
+/** The server keeps only the hash of a share's token, so the phone keeps the URL. */
+const getUrlName = (shareId: string) => `shareUrl.${shareId}`;
+
+export function createShareService(
+  { sessions, segments }: BackupDependencies,
+  backup: BackupService,
+): ShareService {
+  return {
+    async createShare(range, expiresInDays) {
+      const session = sessions.requireSession();
+      const selected = segments.getSegments(range);
+      checkRangeLength(selected);
+      const awaitingCount = selected.filter(isAwaitingUpload).length;
+      if (awaitingCount > 0) {
+        throw new ServiceError('not_backed_up', `${awaitingCount} segments are not uploaded`);
+      }
+      await backup.flushChanges();
+      if (segments.getSegments(range).some(({ receipt }) => receipt === null)) {
+        throw new ServiceError('chain_fork', `trip ${range.tripId}: the server refused a link`);
+      }
+
+      const { tripId, firstIndex, lastIndex } = range;
+      const { share, url } = await session.sendRequest((api) =>
+        api.createShare({ tripId, firstIndex, lastIndex, expiresInDays }),
+      );
+      await session.storage.writeValue(getUrlName(share.id), url);
+      return { ...share, url };
+    },
+
+    async listShares() {
+      const session = sessions.requireSession();
+      const shares = await session.sendRequest((api) => api.listShares());
+      return Promise.all(
+        shares.map(async (share) => {
+          const name = getUrlName(share.id);
+          if (share.status !== 'active') await session.storage.removeValue(name);
+          return { ...share, url: await session.storage.readValue(name, z.string()) };
+        }),
+      );
+    },
+
+    async revokeShare(shareId) {
+      const session = sessions.requireSession();
+      await session.sendRequest((api) => api.revokeShare(shareId));
+      await session.storage.removeValue(getUrlName(shareId));
+    },
+  };
+}
