@@ -31,8 +31,11 @@ export interface AccountBridge {
   eraseUserData(userId: string): Promise<void>;
 }
 
-export type StartupState =
-  { status: 'loading' } | { status: 'ready' } | { status: 'failed'; message: string };
+export interface StartupState {
+  status: 'loading' | 'ready' | 'failed';
+  /** The cause, when it has failed. */
+  message?: string;
+}
 
 export interface Services extends LocalServices, BackupServices {
   startup$: Observable<StartupState>;
