@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Segment } from '../../services/segments/types';
 import { spacing } from '../../theme';
@@ -9,10 +9,11 @@ import { Button, Icon, Text } from '../ui';
 interface BackupReminderProps {
   segments: readonly Segment[];
   onUploadNow: (segmentIds: string[]) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Says how many protected segments have no backup. Nothing is drawn when all have one. */
-export function BackupReminder({ segments, onUploadNow }: BackupReminderProps) {
+export function BackupReminder({ segments, onUploadNow, style }: BackupReminderProps) {
   const { t } = useTranslation();
   const atRisk = segments.filter(
     ({ isProtected, uploadState }) => isProtected && uploadState !== 'uploaded',
@@ -23,7 +24,7 @@ export function BackupReminder({ segments, onUploadNow }: BackupReminderProps) {
   const isUploading = atRisk.some(({ uploadState }) => uploadState === 'uploading');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <View style={styles.message}>
         <Icon name="cloud-offline" size={18} color="warning" />
         <Text variant="caption" color="warning" isBold style={styles.text}>

@@ -51,6 +51,8 @@ export const clips = {
     verify: 'Verify trip',
     export: 'Export trip',
     delete: 'Delete trip',
+    protectedCount_one: '{{count}} protected',
+    protectedCount_other: '{{count}} protected',
   },
   clip: {
     title: 'Clip {{number}} · {{time}}',
@@ -95,4 +97,6 @@ export const clips = {
     body: 'The download is checked against its seal, then protected so that the loop keeps it.',
     action: 'Download {{size}}',
   },
+  importing: 'Looking for your backed-up trips…',
+  importFailed: 'Your backup can’t be reached right now. Any trips in it appear here once it can.',
 };

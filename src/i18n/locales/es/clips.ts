@@ -54,6 +54,8 @@ export const clips: Translation<typeof source> = {
     verify: 'Verificar el trayecto',
     export: 'Exportar el trayecto',
     delete: 'Eliminar el trayecto',
+    protectedCount_one: '{{count}} protegido',
+    protectedCount_other: '{{count}} protegidos',
   },
   clip: {
     title: 'Clip {{number}} · {{time}}',
@@ -98,4 +100,7 @@ export const clips: Translation<typeof source> = {
     body: 'La descarga se comprueba con su sello y se protege para que el bucle no la borre.',
     action: 'Descargar {{size}}',
   },
+  importing: 'Buscando tus trayectos en la copia…',
+  importFailed:
+    'Ahora no se puede acceder a tu copia. Sus trayectos aparecerán aquí en cuanto sea posible.',
 };

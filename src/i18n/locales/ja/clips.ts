@@ -54,6 +54,7 @@ export const clips: Translation<typeof source> = {
     verify: '走行を検証',
     export: '走行を書き出す',
     delete: '走行を削除',
+    protectedCount_other: '{{count}}件を保護',
   },
   clip: {
     title: 'クリップ{{number}} · {{time}}',
@@ -93,4 +94,7 @@ export const clips: Translation<typeof source> = {
     body: 'ダウンロードした映像を封印と照合し、上書きされないよう保護します。',
     action: '{{size}}をダウンロード',
   },
+  importing: 'バックアップ済みの走行を確認中…',
+  importFailed:
+    '現在バックアップに接続できません。接続できるようになると、保存済みの走行がここに表示されます。',
 };

@@ -54,6 +54,7 @@ export const clips: Translation<typeof source> = {
     verify: '주행 검증',
     export: '주행 내보내기',
     delete: '주행 삭제',
+    protectedCount_other: '{{count}}개 보호됨',
   },
   clip: {
     title: '클립 {{number}} · {{time}}',
@@ -92,4 +93,6 @@ export const clips: Translation<typeof source> = {
     body: '내려받은 영상을 봉인과 대조한 뒤, 덮어쓰지 않도록 보호합니다.',
     action: '{{size}} 다운로드',
   },
+  importing: '백업된 주행을 찾는 중…',
+  importFailed: '지금은 백업에 연결할 수 없습니다. 연결되면 백업된 주행이 여기에 표시됩니다.',
 };

@@ -1,0 +1,53 @@
+import { useSelector } from '@legendapp/state/react';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../hooks/useServices';
+import type { SegmentFilter } from '../../services/segments/types';
+import { EmptyState, Spinner } from '../ui';
+
+interface ClipsEmptyStateProps {
+  filter: SegmentFilter;
+  onShowAll: () => void;
+}
+
+export function ClipsEmptyState({ filter, onShowAll }: ClipsEmptyStateProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { backup } = useServices();
+  const importStatus = useSelector(() => backup.importState$.get().status);
+
+  if (filter !== 'all') {
+    return (
+      <EmptyState
+        icon={filter === 'protected' ? 'lock-closed-outline' : 'cloud-done-outline'}
+        tone={filter === 'protected' ? 'warning' : 'success'}
+        title={t(`clips.empty.${filter}.title`)}
+        message={t(`clips.empty.${filter}.body`)}
+        action={{ label: t('clips.empty.showAll'), variant: 'tinted', onPress: onShowAll }}
+      />
+    );
+  }
+
+  // On a new phone, "no recordings" would be untrue until the backup has been listed.
+  if (importStatus === 'importing') {
+    return (
+      <EmptyState icon="cloud-download-outline" title={t('clips.importing')}>
+        <Spinner />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      icon="car-sport-outline"
+      title={t('clips.empty.all.title')}
+      message={t(importStatus === 'failed' ? 'clips.importFailed' : 'clips.empty.all.body')}
+      action={{
+        label: t('clips.empty.all.action'),
+        icon: 'videocam',
+        onPress: () => router.navigate('/'),
+      }}
+    />
+  );
+}

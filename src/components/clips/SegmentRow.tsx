@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Segment } from '../../services/segments/types';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { getChainStatus, isBackupOnly } from '../../utils/segmentStatus';
+import { Chip, IconButton, Text, Touchable } from '../ui';
+import { CardSlice } from './CardSlice';
+import { CHAIN_STATUS_APPEARANCE } from './chainStatusAppearance';
+import { ChainStatusChip } from './ChainStatusChip';
+import { ProtectionChip } from './ProtectionChip';
+import { SegmentThumbnail } from './SegmentThumbnail';
+import { UploadStateIcon } from './UploadStateIcon';
+
+interface SegmentRowProps {
+  segment: Segment;
+  utcOffsetMinutes: number;
+  isLast: boolean;
+  isNarrow: boolean;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+export function SegmentRow({
+  segment,
+  utcOffsetMinutes,
+  isLast,
+  isNarrow,
+  onPress,
+  onOpenMenu,
+}: SegmentRowProps) {
+  const { t } = useTranslation();
+  const { formatTime, formatTimer } = useFormatters();
+  const time = formatTime(segment.startedAt, utcOffsetMinutes);
+  const status = getChainStatus(segment);
+  const placeholderIcon =
+    segment.state === 'sealed' ? undefined : CHAIN_STATUS_APPEARANCE[segment.state].icon;
+
+  return (
+    <CardSlice isFirst={false} isLast={isLast}>
+      <Touchable
+        testID="clip-row"
+        feedback="highlight"
+        onPress={onPress}
+        onLongPress={onOpenMenu}
+        style={styles.row}
+      >
+        <SegmentThumbnail
+          thumbnailPath={segment.thumbnailPath}
+          placeholderIcon={placeholderIcon}
+          width={isNarrow ? 72 : 96}
+        />
+        <View style={styles.details}>
+          <View style={styles.line}>
+            <Text variant="label" isBold>
+              {time}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {formatTimer(Math.round(segment.durationMs / 1000) * 1000)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <ChainStatusChip status={status} />
+            <ProtectionChip reason={segment.protectReason} />
+            {isBackupOnly(segment) && <Chip tone="primary" label={t('clips.backupOnly')} />}
+          </View>
+        </View>
+        <UploadStateIcon state={segment.uploadState} />
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        iconSize={18}
+        color="secondaryText"
+        label={t('clips.clip.menu', { time })}
+        onPress={onOpenMenu}
+        style={styles.menu}
+      />
+    </CardSlice>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.ms,
+    paddingRight: MIN_TOUCH_SIZE - 2,
+    paddingVertical: spacing.sm + 2,
+  },
+  details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms, paddingRight: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  menu: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+});

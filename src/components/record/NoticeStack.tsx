@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { RecordNotice } from '../../hooks/useRecordNotices';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { Touchable } from '../ui';
+import { NoticeCard } from './NoticeCard';
+import { StatusPill } from './StatusPill';
+
+interface NoticeStackProps {
+  notices: readonly RecordNotice[];
+}
+
+/** Fills the space between the controls. It shows one notice, so the road stays in view. */
+export function NoticeStack({ notices }: NoticeStackProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenCount = notices.length - 1;
+  if (isExpanded && hiddenCount < 1) setIsExpanded(false);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      tabIndex={notices.length > 0 ? 0 : -1}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      {notices.slice(0, isExpanded ? undefined : 1).map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
+      {hiddenCount > 0 && (
+        <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+          <StatusPill
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={
+              isExpanded ? t('record.notice.less') : t('record.notice.more', { count: hiddenCount })
+            }
+          />
+        </Touchable>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.sm },
+  toggle: {
+    alignSelf: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginTop: -6,
+  },
+});

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import type { SummaryImpact, TripSummary } from '../services/recording/types';
+import { useAsyncAction } from './useAsyncAction';
+import { useSegmentsQuery } from './useSegmentsQuery';
+import { useServices } from './useServices';
+
+export function useTripSummary({ trip, impacts }: TripSummary) {
+  const { platform, recording } = useServices();
+  const protectedSegments = useSegmentsQuery((segments) =>
+    segments.listSegments(trip.id, 'protected'),
+  );
+  // A rough road lists dozens of impacts, and the strongest is the likeliest to matter.
+  const [expandedImpactId, setExpandedImpactId] = useState(
+    () => [...impacts].sort((first, second) => second.peakG - first.peakG)[0]?.id,
+  );
+
+  const decision = useAsyncAction((impactIds: string[], value: SummaryImpact['decision']) => {
+    recording.decideImpacts(impactIds, value);
+    platform.haptics.playFeedback('selection');
+  });
+
+  return {
+    protectedSegments,
+    expandedImpactId,
+    errorMessage: decision.errorMessage,
+    toggleImpact: (impactId: string) =>
+      setExpandedImpactId(impactId === expandedImpactId ? undefined : impactId),
+    decideImpacts: decision.run,
+    dismissSummary: () => recording.dismissTripSummary(),
+  };
+}

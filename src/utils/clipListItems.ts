@@ -1,0 +1,34 @@
+import type { Segment, SegmentFilter, SegmentsService, Trip } from '../services/segments/types';
+
+export type ClipListItem =
+  | { type: 'trip'; key: string; trip: Trip; isExpanded: boolean }
+  | { type: 'segment'; key: string; trip: Trip; segment: Segment; isLastOfTrip: boolean };
+
+interface ClipListQuery {
+  filter: SegmentFilter;
+  /** The most rows to read. */
+  itemLimit: number;
+  isTripExpanded: (trip: Trip, tripIndex: number) => boolean;
+}
+
+/** Flattens trips and their segments into one list, so that a long trip is virtualized too. */
+export function listClipItems(
+  segments: Pick<SegmentsService, 'listTrips' | 'listSegments'>,
+  { filter, itemLimit, isTripExpanded }: ClipListQuery,
+): ClipListItem[] {
+  const items: ClipListItem[] = [];
+  for (const [tripIndex, trip] of segments.listTrips(filter, { limit: itemLimit }).entries()) {
+    if (items.length >= itemLimit) break;
+    const isExpanded = isTripExpanded(trip, tripIndex);
+    items.push({ type: 'trip', key: trip.id, trip, isExpanded });
+    if (!isExpanded) continue;
+
+    // The row past the limit tells whether the last listed segment ends its trip.
+    const rows = segments.listSegments(trip.id, filter, { limit: itemLimit - items.length + 1 });
+    rows.forEach((segment, index) => {
+      const isLastOfTrip = index === rows.length - 1;
+      items.push({ type: 'segment', key: segment.id, trip, segment, isLastOfTrip });
+    });
+  }
+  return items.slice(0, itemLimit);
+}
