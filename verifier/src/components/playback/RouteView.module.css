@@ -1,0 +1,46 @@
+.map {
+  display: block;
+  width: 100%;
+  background: var(--surface-raised);
+  cursor: crosshair;
+}
+
+.halo {
+  fill: var(--primary-text);
+  opacity: 0.25;
+}
+
+.marker {
+  fill: var(--primary);
+  stroke: var(--on-primary);
+  stroke-width: 3;
+}
+
+.legend {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 16px;
+  padding: 8px 16px;
+  color: var(--secondary-text);
+  font-size: 0.75rem;
+}
+
+.dashed::before {
+  display: inline-block;
+  width: 20px;
+  margin-right: 8px;
+  border-top: 3px dotted var(--primary-text);
+  vertical-align: middle;
+  content: '';
+}
+
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 24px 16px 48px;
+  color: var(--secondary-text);
+  font-size: 0.875rem;
+  text-align: center;
+}

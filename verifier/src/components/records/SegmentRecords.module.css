@@ -1,0 +1,5 @@
+@media screen {
+  .records[data-expanded='false'] {
+    display: none;
+  }
+}

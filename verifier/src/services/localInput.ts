@@ -1,0 +1,36 @@
+import type { FileWithPath } from 'react-dropzone';
+
+import { BUNDLE_FILE_NAMES } from '../../../src/evidence';
+import { openBundle, type Bundle } from '../../input/bundle';
+import {
+  checkFileCount,
+  isArchivePath,
+  normalizePath,
+  type InputFile,
+} from '../../input/inputFile';
+
+export function createBlobFile(path: string, blob: Blob): InputFile {
+  return {
+    path,
+    sizeBytes: blob.size,
+    pipeTo: (sink, signal) => blob.stream().pipeTo(sink, { signal }),
+  };
+}
+
+/** Opens what the reviewer dropped: a ZIP, a directory or loose files. */
+export async function openLocalBundle(files: readonly FileWithPath[]): Promise<Bundle> {
+  checkFileCount(files.length);
+  const [archive, secondArchive] = files.filter((file) => isArchivePath(file.name));
+  const hasManifest = files.some((file) => file.name === BUNDLE_FILE_NAMES.manifest);
+  if (archive && !secondArchive && !hasManifest) {
+    const { listBlobArchiveFiles } = await import('./blobArchive');
+    const otherFiles = files.filter((file) => file !== archive).map(convertDroppedFile);
+    const bundle = await openBundle(await listBlobArchiveFiles(archive));
+    return { ...bundle, files: [...bundle.files, ...otherFiles] };
+  }
+  return openBundle(files.map(convertDroppedFile));
+}
+
+function convertDroppedFile(file: FileWithPath): InputFile {
+  return createBlobFile(normalizePath(file.relativePath ?? file.name), file);
+}
