@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { useThumbnailUri } from '../../hooks/useThumbnailUri';
+import { useFileUri } from '../../hooks/useFileUri';
 import { radii } from '../../theme';
 import { Icon, type IconName } from '../ui';
 
@@ -19,7 +19,7 @@ export function SegmentThumbnail({
   width = 96,
 }: SegmentThumbnailProps) {
   const { colors } = useTheme();
-  const uri = useThumbnailUri(thumbnailPath);
+  const uri = useFileUri(thumbnailPath);
   return (
     <View aria-hidden style={[styles.frame, { width, backgroundColor: colors.surfaceRaised }]}>
       <Icon name={placeholderIcon} color="secondaryText" />

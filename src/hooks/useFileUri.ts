@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { reportError } from '../services/reportError';
 import { useServices } from './useServices';
 
-/** Null until `path` is resolved, so that a recycled row never shows another row's image. */
-export function useThumbnailUri(path: string | null): string | null {
+/** Null until `path` is resolved, so that a recycled view never shows the previous file. */
+export function useFileUri(path: string | null): string | null {
   const { files } = useServices().platform;
   const [resolved, setResolved] = useState<{ path: string; uri: string } | null>(null);
 
@@ -13,7 +13,7 @@ export function useThumbnailUri(path: string | null): string | null {
     let isCurrent = true;
     files.getUri(path).then(
       (uri) => isCurrent && setResolved({ path, uri }),
-      (error: unknown) => reportError(`resolving thumbnail ${path}`, error),
+      (error: unknown) => reportError(`resolving the URI of ${path}`, error),
     );
     return () => {
       isCurrent = false;
