@@ -6,14 +6,15 @@ function readCode(error: unknown): unknown {
   return error instanceof Error && 'code' in error ? error.code : undefined;
 }
 
-function isErrorKey(code: unknown): code is ErrorKey {
-  return typeof code === 'string' && Object.hasOwn(errors, code);
+/** `code` itself when it has a translation in `errors`. */
+export function toErrorKey(code: unknown): ErrorKey {
+  return typeof code === 'string' && Object.hasOwn(errors, code)
+    ? (code as ErrorKey)
+    : 'unexpected';
 }
 
-/** The key in `errors` for a thrown value: its `code` when that has a translation. */
 export function getErrorKey(error: unknown): ErrorKey {
-  const code = readCode(error);
-  return isErrorKey(code) ? code : 'unexpected';
+  return toErrorKey(readCode(error));
 }
 
 export function isCancellation(error: unknown): boolean {

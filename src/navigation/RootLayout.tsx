@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAppGate } from '../hooks/useAppGate';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
+import { ErrorScreen } from '../screens/ErrorScreen';
 
 export function RootLayout() {
   const { isSignedIn, canOpenTabs, canSignIn } = useAppGate();
@@ -19,6 +20,8 @@ export function RootLayout() {
     >
       <StatusBar style={isRecordShown || colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack
+        // A boundary for each screen leaves Record, and the camera in it, mounted after an error.
+        unstable_screenErrorBoundary={ErrorScreen}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         <Stack.Protected guard={canOpenTabs}>

@@ -6,13 +6,13 @@ import utc from 'dayjs/plugin/utc';
 import type { TFunction } from 'i18next';
 
 import type { Clock } from '../services/platform';
+import { convertDistance, formatSpeed, SPEED_UNIT_SYMBOLS } from '../telemetry/units';
 import type { Locale, Units } from '../types/domain';
 
 dayjs.extend(utc);
 
 const BYTES_PER_MB = 1024 ** 2;
 const BYTES_PER_GB = 1024 ** 3;
-const METERS_PER_DISTANCE_UNIT = { metric: 1000, imperial: 1609.344 };
 
 /** Epoch milliseconds or an ISO 8601 string. */
 type Timestamp = number | string;
@@ -105,15 +105,12 @@ export function createFormatters({ locale, units, t, clock }: FormatterOptions) 
 
     /** "9.4 km", "5.8 mi" */
     formatDistance: (distanceM: number): string =>
-      `${decimalFormat.format(distanceM / METERS_PER_DISTANCE_UNIT[units])}\u00a0${units === 'metric' ? 'km' : 'mi'}`,
+      `${decimalFormat.format(convertDistance(distanceM, units))}\u00a0${units === 'metric' ? 'km' : 'mi'}`,
 
     /** The number alone, to go beside `speedUnit`; a dash for an unknown speed. */
-    formatSpeed: (speedMps: number | null): string =>
-      speedMps === null
-        ? '–'
-        : integerFormat.format((speedMps * 3600) / METERS_PER_DISTANCE_UNIT[units]),
+    formatSpeed: (speedMps: number | null): string => formatSpeed(speedMps, units),
 
-    speedUnit: units === 'metric' ? 'km/h' : 'mph',
+    speedUnit: SPEED_UNIT_SYMBOLS[units],
 
     /** "2.5 g" */
     formatGForce: (accelerationG: number): string =>

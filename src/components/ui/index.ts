@@ -12,6 +12,7 @@ export { IconTile } from './IconTile';
 export { InlineError } from './InlineError';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
+export { ModalPanel } from './ModalPanel';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SectionLabel } from './SectionLabel';

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import type { SettingsEditor } from '../../hooks/useSettings';
+import { Dialog } from '../ui';
+import { SaveErrorDialog } from './SaveErrorDialog';
+import { SwitchRow } from './SwitchRow';
+
+interface AudioRowProps extends SettingsEditor {
+  isLocked: boolean;
+}
+
+export function AudioRow({ settings, updateSettings, isLocked }: AudioRowProps) {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
+
+  const enableAudio = useAsyncAction(async () => {
+    const status = await permissions.requestPermission('microphone');
+    if (status === 'granted') updateSettings({ isAudioEnabled: true });
+    else setIsMicrophoneDenied(true);
+  });
+  const openSystemSettings = useAsyncAction(async () => {
+    await permissions.openSystemSettings();
+    setIsMicrophoneDenied(false);
+  });
+
+  return (
+    <>
+      <SwitchRow
+        icon="mic-outline"
+        title={t('settings.recording.audio')}
+        description={isLocked ? t('settings.recording.locked') : undefined}
+        value={settings.isAudioEnabled}
+        isDisabled={isLocked}
+        onChange={(isOn) => (isOn ? enableAudio.run() : updateSettings({ isAudioEnabled: false }))}
+      />
+      <Dialog
+        isVisible={isMicrophoneDenied}
+        icon="mic-off-outline"
+        title={t('settings.recording.microphoneTitle')}
+        message={t('settings.recording.microphoneMessage')}
+        errorMessage={openSystemSettings.errorMessage}
+        actions={[{ label: t('settings.recording.openSettings'), onPress: openSystemSettings.run }]}
+        onClose={() => setIsMicrophoneDenied(false)}
+      />
+      <SaveErrorDialog message={enableAudio.errorMessage} onClose={enableAudio.clearError} />
+    </>
+  );
+}

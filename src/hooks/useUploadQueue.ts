@@ -1,0 +1,27 @@
+import { useSelector } from '@legendapp/state/react';
+import { useState } from 'react';
+
+import { useServices } from './useServices';
+
+const QUEUE_PAGE_SIZE = 20;
+const UPLOADED_ITEM_LIMIT = 10;
+
+export function useUploadQueue() {
+  const { uploads } = useServices();
+  const [queueLimit, setQueueLimit] = useState(QUEUE_PAGE_SIZE);
+  const summary = useSelector(() => ({ ...uploads.summary$.get() }));
+  const queuedCount = summary.pendingCount + summary.failedCount;
+
+  return {
+    summary,
+    queuedItems: uploads.listQueuedItems(queueLimit),
+    uploadedItems: uploads.listUploadedItems(UPLOADED_ITEM_LIMIT),
+    hasMoreQueuedItems: queuedCount > queueLimit,
+    showMoreQueuedItems: () => setQueueLimit(queueLimit + QUEUE_PAGE_SIZE),
+    getProtectedSegmentIds: () =>
+      uploads
+        .listQueuedItems(queuedCount)
+        .filter((item) => item.protectReason !== null)
+        .map((item) => item.segmentId),
+  };
+}
