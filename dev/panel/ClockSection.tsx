@@ -1,0 +1,27 @@
+import dayjs from 'dayjs';
+
+import { INITIAL_CLOCK_OFFSET_MS } from '../phone/SimulatedClock';
+import { ControlChoice } from './ControlChoice';
+import { ActionButton, Row, Section } from './fields';
+import type { Phone } from './usePhone';
+
+export function ClockSection({ phone }: { phone: Phone }) {
+  const { clock } = phone.simulator.hardware;
+  const offsetMinutes = Math.round(phone.clockOffsetMs / 60_000);
+  return (
+    <Section title="Clock">
+      <ControlChoice phone={phone} name="clockSpeed" />
+      <Row label="Skip">
+        <ActionButton label="30 s" action={() => clock.advanceTime(30_000)} />
+        <ActionButton label="2 min" action={() => clock.advanceTime(120_000)} />
+      </Row>
+      <Row label={dayjs(phone.wallClockMs).format('HH:mm:ss')}>
+        <ActionButton
+          label="Reset"
+          action={() => clock.setWallClockMs(Date.now() + INITIAL_CLOCK_OFFSET_MS)}
+        />
+        {Math.abs(offsetMinutes)} min {offsetMinutes > 0 ? 'ahead' : 'behind'}
+      </Row>
+    </Section>
+  );
+}
