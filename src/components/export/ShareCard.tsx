@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSendShare } from '../../hooks/useSendShare';
+import { useTripOffset } from '../../hooks/useTripOffset';
+import type { Share } from '../../services/shares/types';
+import { spacing, type Tone } from '../../theme';
+import { Button, Card, Chip, type IconName, InlineError, Text } from '../ui';
+
+const STATUS_APPEARANCE: Record<Share['status'], { icon: IconName; tone: Tone }> = {
+  active: { icon: 'link', tone: 'success' },
+  expired: { icon: 'time', tone: 'neutral' },
+  revoked: { icon: 'ban', tone: 'neutral' },
+};
+
+interface ShareCardProps {
+  share: Share;
+  onRevoke: () => void;
+}
+
+export function ShareCard({ share, onRevoke }: ShareCardProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatDayAndTime } = useFormatters();
+  const getTripOffset = useTripOffset();
+  const sending = useSendShare();
+  const isActive = share.status === 'active';
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <Text isBold>{formatDayAndTime(share.startedAt, getTripOffset(share.tripId))}</Text>
+          <Text variant="caption" color="secondaryText">
+            {t('common.clipCount', { count: share.lastIndex - share.firstIndex + 1 })}
+            {' · '}
+            {isActive
+              ? t('shares.expires', { date: formatDate(share.expiresAt) })
+              : t('shares.created', { date: formatDate(share.createdAt) })}
+          </Text>
+        </View>
+        <Chip label={t(`shares.status.${share.status}`)} {...STATUS_APPEARANCE[share.status]} />
+      </View>
+      <InlineError message={sending.errorMessage} />
+      {isActive && (
+        <View style={styles.row}>
+          {share.url !== null && (
+            <Button
+              size="small"
+              variant="tinted"
+              label={t('shares.send')}
+              onPress={() => sending.run(share)}
+              style={styles.column}
+            />
+          )}
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('shares.revoke.action')}
+            onPress={onRevoke}
+            style={styles.column}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useTheme } from '../../hooks/useTheme';
+import { spacing } from '../../theme';
+
+interface LandscapeLayoutProps {
+  header: ReactNode;
+  player: ReactNode;
+  details: ReactNode;
+}
+
+export function LandscapeLayout({ header, player, details }: LandscapeLayoutProps) {
+  const { colors } = useTheme();
+  const { top, right, bottom, left } = useScreenInsets();
+  const padding = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+
+  return (
+    <View style={[styles.screen, padding, { backgroundColor: colors.background }]}>
+      <View style={styles.player}>{player}</View>
+      <View style={styles.side}>
+        {header}
+        <ScrollView contentContainerStyle={styles.details}>{details}</ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  player: { flex: 5, gap: spacing.xs, paddingTop: spacing.sm, paddingLeft: spacing.md },
+  side: { flex: 4 },
+  details: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

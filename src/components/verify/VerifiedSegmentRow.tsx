@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Gap } from '../../evidence';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../hooks/useTheme';
+import type { VerifiedSegment } from '../../services/verification/types';
+import { formatShortHash } from '../../telemetry';
+import { radii, spacing } from '../../theme';
+import { formatUpperBound } from '../../utils/verificationText';
+import { ChainStatusChip } from '../clips/ChainStatusChip';
+import { Icon, Text, Touchable } from '../ui';
+
+interface VerifiedSegmentRowProps {
+  result: VerifiedSegment;
+  time: string;
+  precedingGap: Gap | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+/** One row of a list that looks like a single card. */
+export function VerifiedSegmentRow({
+  result,
+  time,
+  precedingGap,
+  isFirst,
+  isLast,
+  onPress,
+}: VerifiedSegmentRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatters = useFormatters();
+
+  return (
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
+      {precedingGap && (
+        <View style={[styles.gap, { backgroundColor: colors.warningTint }]}>
+          <Icon name="pause-circle" size={16} color="warning" />
+          <Text variant="caption" color="warning" isBold>
+            {t('verify.gaps.row', {
+              duration: formatUpperBound(precedingGap.durationMs, formatters),
+            })}
+          </Text>
+        </View>
+      )}
+      <Touchable feedback="highlight" onPress={() => onPress()} style={styles.row}>
+        <Text variant="label" color="secondaryText" isBold style={styles.number}>
+          {result.index + 1}
+        </Text>
+        <View style={styles.texts}>
+          <Text variant="label" isBold>
+            {time}
+          </Text>
+          <Text variant="caption" color="secondaryText" isMono>
+            {formatShortHash(result.segment.sha256)}
+          </Text>
+        </View>
+        <ChainStatusChip status={result.status} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },
+  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md },
+  lastCell: { borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md },
+  gap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.ms,
+    paddingVertical: spacing.xs,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.ms },
+  number: { minWidth: spacing.lg + spacing.xs },
+  texts: { flex: 1 },
+});
