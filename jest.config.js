@@ -5,7 +5,10 @@ const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
-  transformIgnorePatterns: [nodeModulesPattern.replace('(?!(', '(?!(@noble|'), ...otherPatterns],
+  transformIgnorePatterns: [
+    nodeModulesPattern.replace('(?!(', '(?!(@noble|@formatjs|'),
+    ...otherPatterns,
+  ],
 });
 
 module.exports = {
