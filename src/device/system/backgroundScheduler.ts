@@ -1,0 +1,33 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+
+import type { BackgroundScheduler } from '../../services/platform';
+import { reportError } from '../../services/reportError';
+import { createTaskRunner } from './taskRunner';
+
+const TASK_NAME = 'roadseal-backup';
+const MIN_INTERVAL_MINUTES = 15;
+
+const runner = createTaskRunner();
+
+// At module scope, because the OS starts the bundle without a screen to run the task.
+TaskManager.defineTask(TASK_NAME, async () => {
+  const controller = new AbortController();
+  const expiration = BackgroundTask.addExpirationListener(() => controller.abort());
+  try {
+    await runner.runTask(controller);
+    return BackgroundTask.BackgroundTaskResult.Success;
+  } catch (error) {
+    reportError(`running ${TASK_NAME}`, error);
+    return BackgroundTask.BackgroundTaskResult.Failed;
+  } finally {
+    expiration.remove();
+  }
+});
+
+export const backgroundScheduler: BackgroundScheduler = {
+  async registerTask(task) {
+    runner.setTask(task);
+    await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
+  },
+};
