@@ -4,7 +4,7 @@ import { Card, EmptyState, Screen, Text } from '../components/ui';
 
 interface StartupFailureScreenProps {
   /** The technical cause, for a driver to pass on. */
-  detail: string;
+  detail: string | undefined;
 }
 
 export function StartupFailureScreen({ detail }: StartupFailureScreenProps) {
