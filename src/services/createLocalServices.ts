@@ -62,6 +62,7 @@ export function createLocalServices(platform: Platform): LocalRuntime {
         await recording.service.stopRecording();
         await eraseUserRecordings(platform, userId);
         await settings.eraseUserSettings(userId);
+        recording.publishReports();
         library.service.notifyChange();
         await library.service.refreshUsage();
       },

@@ -134,9 +134,7 @@ export class TripWriter {
   }
 
   private switchTrip(elapsedMs: number): void {
-    const recording = startNextTrip(this.platform, this.recording);
-    if (recording.tripId === this.tripId) return;
-    this.recording = recording;
+    this.recording = startNextTrip(this.platform, this.recording);
     this.anchor = { wallClockMs: this.platform.clock.getWallClockMs(), elapsedMs };
     this.current = null;
     this.lastSampleMs = -Infinity;

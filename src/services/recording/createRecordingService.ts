@@ -214,6 +214,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
 
   return {
     service,
+    publishReports,
     /** Seals what a crash left. Call it once at launch, before anything records. */
     async recoverAfterCrash(): Promise<void> {
       alerts.cancelWatchdog();

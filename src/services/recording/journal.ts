@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
 import {
   chains,
@@ -20,12 +20,17 @@ import { findLastSegment } from '../segments/queries';
 /**
  * The user's newest chain that can take a new trip, or a new one. Trips are contiguous in a chain,
  * so one that still has an open trip, whose sealing has failed so far, is left to that trip.
+ * `precedingTripId` is exempt: it belongs to the same recording, whose files are sealed in order.
  */
-function findOrCreateChainId({ database, crypto }: Platform, userId: string): string {
+function findOrCreateChainId(
+  { database, crypto }: Platform,
+  userId: string,
+  precedingTripId: string,
+): string {
   const openTrips = database
     .select({ id: trips.id })
     .from(trips)
-    .where(and(eq(trips.chainId, chains.id), isNull(trips.endedAt)));
+    .where(and(eq(trips.chainId, chains.id), isNull(trips.endedAt), ne(trips.id, precedingTripId)));
   const chain = database
     .select({ id: chains.id })
     .from(chains)
@@ -45,7 +50,7 @@ function findOrCreateChainId({ database, crypto }: Platform, userId: string): st
   return id;
 }
 
-function insertTrip(platform: Platform, userId: string): string {
+function insertTrip(platform: Platform, userId: string, precedingTripId = ''): string {
   const { database, clock, crypto } = platform;
   const id = crypto.createId();
   database
@@ -53,7 +58,7 @@ function insertTrip(platform: Platform, userId: string): string {
     .values({
       id,
       userId,
-      chainId: findOrCreateChainId(platform, userId),
+      chainId: findOrCreateChainId(platform, userId, precedingTripId),
       startedAt: formatEvidenceTime(clock.getWallClockMs()),
       utcOffsetMinutes: clock.getUtcOffsetMinutes(),
     })
@@ -94,18 +99,25 @@ function closeTrip(database: Database, tripId: string): void {
   }
 }
 
-/** Moves the recording to a new trip, unless the current one still has unsealed segments. */
+/** Ends a trip that its recording has left, once its last segment is sealed. */
+function closeTripIfComplete(database: Database, tripId: string): void {
+  const isInUse = [openRecordings, openSegments].some((table) =>
+    database.select({ tripId: table.tripId }).from(table).where(eq(table.tripId, tripId)).get(),
+  );
+  if (!isInUse) closeTrip(database, tripId);
+}
+
+/** Moves the recording to a new trip. The previous trip may still have unsealed segments. */
 export function startNextTrip(platform: Platform, recording: OpenRecording): OpenRecording {
   const { database } = platform;
-  if (selectOpenSegments(database, recording.id).length > 0) return recording;
   return database.transaction(() => {
-    closeTrip(database, recording.tripId);
-    const tripId = insertTrip(platform, recording.userId);
+    const tripId = insertTrip(platform, recording.userId, recording.tripId);
     database
       .update(openRecordings)
       .set({ tripId })
       .where(eq(openRecordings.id, recording.id))
       .run();
+    closeTripIfComplete(database, recording.tripId);
     return { ...recording, tripId };
   });
 }
@@ -157,6 +169,7 @@ export function updateOpenSegment(
   database.update(openSegments).set(values).where(hasKey(key)).run();
 }
 
-export function removeOpenSegment(database: Database, key: OpenSegmentKey): void {
-  database.delete(openSegments).where(hasKey(key)).run();
+export function removeOpenSegment(database: Database, segment: OpenSegment): void {
+  database.delete(openSegments).where(hasKey(segment)).run();
+  closeTripIfComplete(database, segment.tripId);
 }
