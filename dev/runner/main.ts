@@ -6,12 +6,13 @@ import { TEST_LOGIN } from '../testLogin';
 import { startBackend, type Backend } from './backend';
 import type { RunningProcess } from './childProcess';
 import { ensureDatabase } from './database';
-import { DEV_VERIFIER_DIRECTORY, startMetro, watchVerifier } from './frontEnds';
+import { startMetro } from './expo';
 import { DATA_DIRECTORY } from './paths';
 import { findGo, SetupError } from './prerequisites';
 import { createTestLogin, publishSampleAnnouncements } from './seedServer';
 import { readDevSettings, type DevSettings } from './settings';
 import { Teardown } from './teardown';
+import { DEV_VERIFIER_DIRECTORY, watchVerifier } from './verifierBuild';
 
 const createLogger = (name: string) => (line: string) => {
   if (line.trim()) console.log(`[${name}] ${line}`);
@@ -69,7 +70,7 @@ async function runProcesses(teardown: Teardown): Promise<never> {
     teardown.addStep(child.stop);
     exits.push(child.exited);
   };
-  addProcess(watchVerifier(createLogger('verifier')));
+  teardown.addStep(await watchVerifier(createLogger('verifier')));
   addProcess(
     await startMetro({
       projectDirectory: 'dev',

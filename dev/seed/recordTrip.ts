@@ -21,6 +21,8 @@ export async function recordTrip(
   { hardware: { clock, controls }, platform, services: { recording } }: RunningApp,
   { seconds, impacts = [] }: TripPlan,
 ): Promise<void> {
+  const { phase } = recording.state$.get();
+  if (phase !== 'idle') throw new Error(`recordTrip: expected phase idle, found ${phase}`);
   const { clockSpeed } = controls.getState();
   controls.update({ clockSpeed: 0 });
   try {

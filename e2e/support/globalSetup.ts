@@ -1,12 +1,9 @@
 import { join } from 'node:path';
 
-import {
-  buildVerifier,
-  DEV_VERIFIER_DIRECTORY,
-  serveExportedPreview,
-} from '../../dev/runner/frontEnds';
+import { serveExportedPreview } from '../../dev/runner/expo';
 import { buildGoServer } from '../../dev/runner/goServer';
 import { DATA_DIRECTORY } from '../../dev/runner/paths';
+import { buildVerifier, DEV_VERIFIER_DIRECTORY } from '../../dev/runner/verifierBuild';
 
 /** Builds everything once. Workers read the results from `PREVIEW_URL` and `VERIFIER_DIRECTORY`. */
 export default async function setUpBuilds(): Promise<(() => Promise<void>) | undefined> {

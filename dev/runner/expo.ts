@@ -11,10 +11,7 @@ import {
   type ProcessOptions,
   type RunningProcess,
 } from './childProcess';
-import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
-
-/** Where `npm run dev` keeps the reviewer's page built. */
-export const DEV_VERIFIER_DIRECTORY = join(DATA_DIRECTORY, 'verifier');
+import { ROOT_DIRECTORY } from './paths';
 
 const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/dist');
 
@@ -54,17 +51,4 @@ export async function serveExportedPreview(): Promise<{ url: string; stop(): Pro
       await once(server, 'close');
     },
   };
-}
-
-export async function buildVerifier(outputDirectory: string): Promise<void> {
-  await runCommand('vite', getVerifierBuildArgs(outputDirectory));
-}
-
-export function watchVerifier(onOutputLine: (line: string) => void): RunningProcess {
-  const args = [...getVerifierBuildArgs(DEV_VERIFIER_DIRECTORY), '--watch'];
-  return startProcess('vite', args, { onOutputLine });
-}
-
-function getVerifierBuildArgs(outputDirectory: string): string[] {
-  return ['build', 'verifier', '--outDir', outputDirectory, '--emptyOutDir', '--logLevel', 'warn'];
 }
