@@ -6,7 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <meta name="robots" content="noindex, nofollow" />
-    <link rel="icon" type="image/svg+xml" href="/src/components/layout/logo.svg" />
+    <link rel="icon" type="image/svg+xml" href="../assets/logo.svg" />
     <title>Roadseal</title>
   </head>
   <body>

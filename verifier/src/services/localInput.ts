@@ -1,5 +1,3 @@
-import type { FileWithPath } from 'react-dropzone';
-
 import { BUNDLE_FILE_NAMES } from '../../../src/evidence';
 import { openBundle, type Bundle } from '../../input/bundle';
 import {
@@ -8,6 +6,9 @@ import {
   normalizePath,
   type InputFile,
 } from '../../input/inputFile';
+
+/** The drop zone adds `relativePath`, which includes a dropped directory. */
+type DroppedFile = File & { relativePath?: string };
 
 export function createBlobFile(path: string, blob: Blob): InputFile {
   return {
@@ -18,7 +19,7 @@ export function createBlobFile(path: string, blob: Blob): InputFile {
 }
 
 /** Opens what the reviewer dropped: a ZIP, a directory or loose files. */
-export async function openLocalBundle(files: readonly FileWithPath[]): Promise<Bundle> {
+export async function openLocalBundle(files: readonly DroppedFile[]): Promise<Bundle> {
   checkFileCount(files.length);
   const [archive, secondArchive] = files.filter((file) => isArchivePath(file.name));
   const hasManifest = files.some((file) => file.name === BUNDLE_FILE_NAMES.manifest);
@@ -31,6 +32,6 @@ export async function openLocalBundle(files: readonly FileWithPath[]): Promise<B
   return openBundle(files.map(convertDroppedFile));
 }
 
-function convertDroppedFile(file: FileWithPath): InputFile {
+function convertDroppedFile(file: DroppedFile): InputFile {
   return createBlobFile(normalizePath(file.relativePath ?? file.name), file);
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { IoContrastOutline, IoLanguageOutline, IoLockClosedOutline } from 'react-icons/io5';
 
+import logoUrl from '../../../../assets/logo.svg';
 import { LOCALES, type Locale } from '../../../../src/types/domain';
 import { Button } from '../ui/Button';
 import styles from './Header.module.css';
-import logoUrl from './logo.svg';
 
 const LANGUAGE_NAMES: Record<Locale, string> = {
   en: 'English',

@@ -167,7 +167,7 @@ export const es: Translation = {
     intact: 'Intacto',
     modified: 'Modificado',
     missing: 'Ausente',
-    pruned: 'Sobrescrito',
+    pruned: 'Depurado',
     deleted: 'Eliminado',
   },
   receiptStatus: {

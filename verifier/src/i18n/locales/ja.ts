@@ -160,7 +160,7 @@ export const ja: TranslationWithoutSingular = {
     intact: '改変なし',
     modified: '改変あり',
     missing: '欠落',
-    pruned: '自動消去',
+    pruned: '上書き済み',
     deleted: '削除済み',
   },
   receiptStatus: {

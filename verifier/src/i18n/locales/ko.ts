@@ -147,7 +147,7 @@ export const ko: TranslationWithoutSingular = {
     },
   },
   status: {
-    intact: '원본',
+    intact: '원본 그대로',
     modified: '변조됨',
     missing: '누락됨',
     pruned: '정리됨',
