@@ -49,6 +49,7 @@ export function useClipMenu() {
     return t('clips.clip.title', { number: segment.index + 1, time });
   }
 
+  /** `SegmentMenu` adds the protection options of a single segment. */
   function getMenuOptions({ trip, segment }: ClipTarget): ActionSheetOption[] {
     const scope = segment ? 'clip' : 'trip';
     const selection = segment ? { segmentId: segment.id } : { tripId: trip.id };
@@ -56,24 +57,20 @@ export function useClipMenu() {
     const withVideo = targets.filter(hasVideo);
     const restorable = targets.filter(canRestoreSegment);
     const segmentIds = targets.filter(isAwaitingUpload).map(({ id }) => id);
-    const range = segment && withVideo.length > 0 && segments.getSurroundingRange(segment.id);
 
-    const options: (ActionSheetOption | false | null | undefined)[] = [
-      withVideo.some(({ isProtected }) => !isProtected) && {
-        label: t(`clips.${scope}.protect`),
-        icon: 'lock-closed-outline',
-        onPress: () => protection.run(selection, true),
-      },
-      targets.some(({ isProtected }) => isProtected) && {
-        label: t(`clips.${scope}.release`),
-        icon: 'lock-open-outline',
-        onPress: () => protection.run(selection, false),
-      },
-      range && {
-        label: t('clips.clip.protectAround'),
-        icon: 'timer-outline',
-        onPress: () => protection.run(range, true),
-      },
+    const options: (ActionSheetOption | false)[] = [
+      !segment &&
+        withVideo.some(({ isProtected }) => !isProtected) && {
+          label: t('clips.trip.protect'),
+          icon: 'lock-closed-outline',
+          onPress: () => protection.run(selection, true),
+        },
+      !segment &&
+        targets.some(({ isProtected }) => isProtected) && {
+          label: t('clips.trip.release'),
+          icon: 'lock-open-outline',
+          onPress: () => protection.run(selection, false),
+        },
       segmentIds.length > 0 && {
         label: t('clips.uploadNow.action'),
         icon: 'cloud-upload-outline',
@@ -101,7 +98,7 @@ export function useClipMenu() {
         onPress: () => setOverlay({ type: 'delete', selection }),
       },
     ];
-    return options.filter((option) => !!option);
+    return options.filter((option) => option !== false);
   }
 
   const openMenu = useCallback(

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../components/ui';
 import type { RecoveryReport } from '../services/recording/types';
+import { BYTES_PER_MB } from '../services/segments/loopCapacity';
 import type { Tone } from '../theme';
 import { useFormatters } from './useFormatters';
 import type { RecordControls } from './useRecordControls';
@@ -118,7 +119,9 @@ function useAdvisoryNotices(setLoopCap: RecordControls['setLoopCap']): RecordNot
         capMB === null
           ? undefined
           : {
-              label: t('record.notice.loopCrowded.action', { size: formatBytes(capMB * 2 ** 20) }),
+              label: t('record.notice.loopCrowded.action', {
+                size: formatBytes(capMB * BYTES_PER_MB),
+              }),
               onPress: () => setLoopCap(capMB),
             },
     });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PermissionsFlow } from '../../hooks/usePermissionsFlow';
 import { useServices } from '../../hooks/useServices';
-import { suggestLoopCapMB } from '../../services/segments/loopCapacity';
+import { BYTES_PER_MB, suggestLoopCapMB } from '../../services/segments/loopCapacity';
 import { Text } from '../ui';
 import { RadioList } from './RadioList';
 import { StepIntro } from './StepIntro';
@@ -21,7 +21,7 @@ export function DailyDrivingStep({ flow }: DailyDrivingStepProps) {
   const freeBytes = useSelector(useServices().segments.usage$.freeBytes);
 
   const options = DAILY_MINUTES_OPTIONS.map((minutes) => {
-    const capBytes = suggestLoopCapMB(minutes) * 2 ** 20;
+    const capBytes = suggestLoopCapMB(minutes) * BYTES_PER_MB;
     const size = formatBytes(capBytes);
     return {
       value: minutes,

@@ -10,8 +10,7 @@ import type { TripSummary } from '../../services/recording/types';
 import { spacing } from '../../theme';
 import { BackupReminder } from '../clips/BackupReminder';
 import { UploadNowDialog } from '../clips/UploadNowDialog';
-import { Button, Card, IconButton, IconTile, InlineError, Text } from '../ui';
-import { ModalPanel } from '../ui/ModalPanel';
+import { Button, Card, IconButton, IconTile, InlineError, ModalPanel, Text } from '../ui';
 import { ImpactRow } from './ImpactRow';
 import { NoticeCard } from './NoticeCard';
 

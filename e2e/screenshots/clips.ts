@@ -1,0 +1,95 @@
+import { pressButton, waitForText } from '../support/pageActions';
+import { scene } from '../support/scene';
+
+const MB = 2 ** 20;
+
+scene('clips: empty', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.openTab('Clips');
+  await waitForText(page, /No recordings yet/);
+  await capture('clips-empty');
+
+  await phone.recordDrive({ seconds: 10 });
+  await phone.waitUntilBackedUp();
+  await page.getByRole('radio', { name: 'Protected' }).click();
+  await capture('clips-empty-protected');
+  await page.getByRole('radio', { name: 'Not uploaded' }).click();
+  await capture('clips-empty-not-uploaded');
+});
+
+scene('clips: loading the backup', async ({ phone, page, backend, capture }) => {
+  await page.route(`${backend.url}/segments*`, () => {});
+  await phone.signUp();
+  await phone.openTab('Clips');
+  await waitForText(page, /Looking for your backed-up trips/);
+  await capture('clips-loading');
+});
+
+scene('clips: trips and menus', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.setControls({ network: 'cellular' });
+  await phone.recordSampleTrips();
+  await phone.openTab('Clips');
+  await waitForText(page, /protected clips are not backed up/);
+  await capture('clips-not-backed-up');
+
+  await pressButton(page, 'Upload now');
+  await capture('clips-upload-now');
+  await pressButton(page, 'Cancel');
+
+  await page
+    .getByRole('button', { name: /^Actions for the clip/ })
+    .nth(1)
+    .click();
+  await capture('clips-clip-menu');
+  await pressButton(page, 'Cancel');
+
+  await phone.setControls({ network: 'wifi' });
+  await phone.waitUntilBackedUp();
+  await capture('clips-list', { hasLandscape: true });
+
+  await page.getByRole('button', { expanded: true }).click();
+  await capture('clips-collapsed');
+
+  await page
+    .getByRole('button', { name: /^Actions for the trip/ })
+    .first()
+    .click();
+  await capture('clips-trip-menu');
+  await pressButton(page, 'Delete trip');
+  await capture('clips-delete-trip');
+});
+
+scene('clips: row states', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.setControls({ clockSpeed: 0 });
+  await page.evaluate(() => window.simulator.services.recording.startRecording());
+  await phone.advanceTime(31);
+  await phone.waitUntilBackedUp();
+  await phone.setControls({ network: 'none' });
+  await phone.advanceTime(30);
+  // The next seal finds the device low on space and prunes both earlier segments.
+  await phone.setFreeBytes(400 * MB);
+  await phone.setFreeBytes(30_000 * MB);
+  await phone.advanceTime(128);
+  await page.evaluate(() => window.simulator.services.recording.stopRecording());
+
+  await phone.corruptSegment(4);
+  await page.evaluate(async () => {
+    const { services, platform } = window.simulator;
+    const [, , deleted, missing] = window.simulator.listLatestSegments();
+    if (!deleted || !missing?.filePath) throw new Error('expected videos at indexes 2 and 3');
+    await services.segments.deleteSegments({ segmentId: deleted.id }, { includesBackup: false });
+    await platform.files.deletePath(missing.filePath);
+    await services.verification.verifyRecordings({ tripId: deleted.tripId });
+  });
+  await phone.openTab('Clips');
+  await waitForText(page, 'Modified');
+  await capture('clips-row-states');
+
+  await pressButton(page, /^Actions for the clip/);
+  await pressButton(page, 'Restore from backup');
+  await pressButton(page, /^Download/);
+  await waitForText(page, /Network unavailable/);
+  await capture('clips-restore-failed');
+});
