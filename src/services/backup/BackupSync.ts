@@ -10,7 +10,7 @@ import { sendUnsentLinks } from '../receipts/linkSync';
 import { markRemovedFromBackup } from './backupRecords';
 import { sendPendingDeletions } from './deletionSync';
 import { importSegments } from './importSegments';
-import { sendPendingMetadata } from './metadataSync';
+import { sendPendingMetadata, sendUnlinkedProtections } from './metadataSync';
 import type { BackupCleanupResult, BackupUsage, ImportState } from './types';
 
 const NEARLY_FULL_FRACTION = 0.8;
@@ -85,6 +85,7 @@ export class BackupSync {
   async deleteUnprotected(olderThanDays: number): Promise<BackupCleanupResult> {
     // The server spares only what it knows to be protected.
     await this.flushChanges();
+    await sendUnlinkedProtections(this.context);
     const { segmentIds, freedBytes } = await this.context.session.sendRequest((api) =>
       api.deleteUnprotectedSegments(olderThanDays),
     );

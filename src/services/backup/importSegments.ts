@@ -12,6 +12,7 @@ import { formatEvidenceTime, getSegmentRange } from '../../evidence';
 import type { Schemas } from '../api/types';
 import type { SessionContext } from '../auth/dependencies';
 import type { Database } from '../platform';
+import { findSegment } from '../segments/queries';
 import { rebuildTripRoute } from '../segments/tripRoute';
 
 type BackupSegment = Schemas['BackupSegment'];
@@ -22,7 +23,12 @@ function getImportedState({ contentState, metadata }: BackupSegment): SegmentSta
   return contentState === 'available' || metadata?.state === 'pruned' ? 'pruned' : 'missing';
 }
 
-function importTrip(database: Database, userId: string, entry: BackupSegment, offset: number) {
+function importTrip(
+  database: Database,
+  userId: string,
+  entry: BackupSegment,
+  utcOffsetMinutes: number,
+) {
   const { chainId, link, metadata } = entry;
   const endedAt = formatEvidenceTime(getSegmentRange(link).endMs);
   database
@@ -33,7 +39,7 @@ function importTrip(database: Database, userId: string, entry: BackupSegment, of
       chainId,
       startedAt: link.startedAt,
       endedAt,
-      utcOffsetMinutes: metadata?.utcOffsetMinutes ?? offset,
+      utcOffsetMinutes: metadata?.utcOffsetMinutes ?? utcOffsetMinutes,
     })
     .onConflictDoUpdate({
       target: trips.id,
@@ -44,7 +50,7 @@ function importTrip(database: Database, userId: string, entry: BackupSegment, of
 
 function importSegment(database: Database, userId: string, entry: BackupSegment): void {
   const { chainId, link, receipt, contentState, metadata } = entry;
-  const known = database.select().from(segments).where(eq(segments.id, link.id)).get();
+  const known = findSegment(database, link.id);
   const uploadState = contentState === 'available' ? 'uploaded' : 'none';
   if (known?.isBackupDeletionPending) return;
   if (
@@ -65,6 +71,7 @@ function importSegment(database: Database, userId: string, entry: BackupSegment)
     sizeBytes: metadata?.sizeBytes ?? 0,
     fileExtension: metadata?.fileExtension ?? 'mp4',
     protectReason: metadata?.protectReason ?? null,
+    isManuallyProtected: metadata?.protectReason === 'manual',
   } as const;
   database
     .insert(segments)

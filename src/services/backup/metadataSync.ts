@@ -1,11 +1,12 @@
-import { and, eq, gte, isNotNull, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, lte, notInArray, sql } from 'drizzle-orm';
 
-import { gpsTracks, impactEvents, segments, trips, type Segment } from '../../database/schema';
+import { gpsTracks, impactEvents, segments, type Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
 import type { SessionContext } from '../auth/dependencies';
 import { sendChainLinks } from '../receipts/linkSync';
 import { reportError } from '../reportError';
+import { findTrip } from '../segments/queries';
 import { markRemovedFromBackup } from './backupRecords';
 
 /** A segment's metadata waits for its link, and for the start of its video's upload. */
@@ -29,7 +30,7 @@ function findUnsentSegment({ platform, session }: SessionContext): Segment | und
 function buildMetadata(context: SessionContext, segment: Segment): Schemas['SegmentMetadata'] {
   const { database } = context.platform;
   const { id, tripId, index, state, sizeBytes, camera, hasAudio } = segment;
-  const trip = database.select().from(trips).where(eq(trips.id, tripId)).get();
+  const trip = findTrip(database, tripId);
   const track = database.select().from(gpsTracks).where(eq(gpsTracks.segmentId, id)).get();
   const impacts = database
     .select()
@@ -103,5 +104,29 @@ export async function sendPendingMetadata(context: SessionContext): Promise<void
         ),
       )
       .run();
+  }
+}
+
+/** A segment past a fork has no link and so no metadata; its upload alone can carry protection. */
+export async function sendUnlinkedProtections({ platform, session }: SessionContext) {
+  const unlinked = platform.database
+    .select()
+    .from(segments)
+    .where(
+      and(
+        eq(segments.userId, session.userId),
+        eq(segments.uploadState, 'uploaded'),
+        isNull(segments.receipt),
+      ),
+    )
+    .all();
+  for (const { id: segmentId, sizeBytes, sha256, isProtected } of unlinked) {
+    try {
+      await session.sendRequest((api) =>
+        api.createUpload({ segmentId, sizeBytes, sha256, isProtected }),
+      );
+    } catch (error) {
+      if (!isProblem(error, 'segment_deleted')) throw error;
+    }
   }
 }

@@ -1,22 +1,20 @@
 import { ServiceError } from '../api/errors';
 import type { FileStore } from '../platform';
+import { MIN_FREE_BYTES } from '../segments/loopCapacity';
 
 export const EXPORT_DIRECTORY = 'tmp/export';
 export const RESTORE_DIRECTORY = 'tmp/restore';
-
-/** Stays free beside an export or a download, so that a running recording can seal its file. */
-const RESERVED_BYTES = 100 * 2 ** 20;
 
 export async function deleteTemporaryFiles(files: FileStore): Promise<void> {
   await files.deletePath(EXPORT_DIRECTORY);
   await files.deletePath(RESTORE_DIRECTORY);
 }
 
-/** Throws `storage_full` unless `requiredBytes` fit on the device. */
+/** Throws `storage_full` unless `requiredBytes` fit beside the space that a recording needs. */
 export async function checkFreeSpace(files: FileStore, requiredBytes: number, cause?: unknown) {
   const freeBytes = await files.getFreeBytes();
-  if (freeBytes >= requiredBytes + RESERVED_BYTES) return;
-  const message = `expected ${requiredBytes + RESERVED_BYTES} free bytes, found ${freeBytes}`;
+  if (freeBytes >= requiredBytes + MIN_FREE_BYTES) return;
+  const message = `expected ${requiredBytes + MIN_FREE_BYTES} free bytes, found ${freeBytes}`;
   throw new ServiceError('storage_full', message, { cause });
 }
 

@@ -16,6 +16,7 @@ import { downloadGpsSamples } from '../backup/download';
 import { getLink } from '../receipts/getLink';
 import { sendUnsentLinks } from '../receipts/linkSync';
 import type { TripDetail } from '../segments/types';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { checkRangeLength, findVideoSource, getRangeDetail } from './exportRanges';
 import type { ExportRange } from './types';
 
@@ -127,7 +128,7 @@ export async function planBundle(
       localPath === null || segment.verifiedStatus === 'intact'
         ? segment.sha256
         : files.hashFile(localPath),
-    yieldControl: () => new Promise((resolve) => clock.scheduleTimeout(resolve, 0)),
+    yieldControl: () => yieldToEventLoop(clock),
   });
   return { manifest, videos, result };
 }

@@ -1,10 +1,11 @@
-import { and, asc, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, isNull } from 'drizzle-orm';
 
 import { chains, segments, type Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
 import type { SessionContext } from '../auth/dependencies';
 import type { Database } from '../platform';
+import { oneMoreMetadataChange } from '../segments/queries';
 import { getLink } from './getLink';
 
 const MAX_BATCH_SIZE = 500;
@@ -54,7 +55,7 @@ function requeueLostBackups(database: Database, chainId: string, sequence: numbe
   const isLost = and(eq(segments.chainId, chainId), gte(segments.sequence, sequence));
   database
     .update(segments)
-    .set({ pendingMetadataChanges: sql`${segments.pendingMetadataChanges} + 1` })
+    .set({ pendingMetadataChanges: oneMoreMetadataChange })
     .where(isLost)
     .run();
   database

@@ -1,0 +1,56 @@
+import { describe, expect, it } from 'vitest';
+
+import { launchWithTrip, OTHER_CREDENTIALS } from '../../../dev/fakes/backupFixtures';
+
+describe('export ranges', () => {
+  it("defaults to two minutes around a trip's impact", async () => {
+    const { app, tripId, segmentIds } = await launchWithTrip(12, { impactTimesMs: [160_000] });
+
+    expect(app.exports.getChoices({ tripId })).toEqual({
+      anchorSegmentId: segmentIds[5],
+      defaultScope: 'incident',
+      ranges: {
+        segment: { tripId, firstIndex: 5, lastIndex: 5 },
+        incident: { tripId, firstIndex: 1, lastIndex: 9 },
+        trip: { tripId, firstIndex: 0, lastIndex: 11 },
+      },
+    });
+  });
+
+  it('defaults to the whole of an uneventful trip', async () => {
+    const { app, tripId } = await launchWithTrip(2);
+
+    expect(app.exports.getChoices({ tripId }).defaultScope).toBe('trip');
+  });
+
+  it("offers nothing of another user's trip", async () => {
+    const { app, tripId } = await launchWithTrip(1);
+
+    await app.auth.signUp(OTHER_CREDENTIALS);
+
+    expect(app.exports.getChoices({ tripId })).toBeNull();
+  });
+
+  it('summarizes where the videos of a range are', async () => {
+    const { app, range, segmentIds } = await launchWithTrip(3);
+    await app.segments.deleteSegments({ segmentId: segmentIds[0] }, { includesBackup: false });
+    await app.segments.deleteSegments({ segmentId: segmentIds[1] }, { includesBackup: true });
+
+    expect(app.exports.getSummary(range)).toMatchObject({
+      segmentCount: 3,
+      videoCount: 2,
+      sizeBytes: 6000,
+      backupOnlyCount: 1,
+      backupOnlyBytes: 3000,
+      notBackedUpSegmentIds: [],
+    });
+  });
+
+  it('previews the verdict for a backup-only video without downloading it', async () => {
+    const { app, range, tripId } = await launchWithTrip(1);
+    await app.segments.deleteSegments({ tripId }, { includesBackup: false });
+
+    expect((await app.exports.verifyRange(range)).verdict).toBe('pass');
+    expect(app.api.listCalls('readSegmentContent')).toEqual([]);
+  });
+});
