@@ -1,8 +1,11 @@
+import type { Controls } from './phone/controls';
+
 export interface PreviewConfig {
   serverUrl: string;
   issuerUrl: string;
   /** Whether the server has `TEST_LOGIN`, for which a new phone records the sample trips. */
   hasTestLogin: boolean;
+  initialControls?: Partial<Controls>;
 }
 
 declare global {

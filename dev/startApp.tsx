@@ -31,7 +31,7 @@ export function startApp(): void {
 async function launchApp(status: StatusStore): Promise<void> {
   await lockPhone(status);
   const config = getPreviewConfig();
-  const hardware = await startHardware(status);
+  const hardware = await startHardware(status, config.initialControls);
   simulateNetwork(hardware, config.serverUrl);
   const platform = await createBrowserPlatform(hardware, config.issuerUrl);
   const api = createHttpApi(config.serverUrl);

@@ -1,7 +1,7 @@
 import { SimulatedCamera } from '../camera/SimulatedCamera';
 import { Drive } from '../drive/Drive';
 import { BrowserFileStore } from './BrowserFileStore';
-import { DEFAULT_CONTROLS, type ControlStore } from './controls';
+import { DEFAULT_CONTROLS, type Controls, type ControlStore } from './controls';
 import { PhoneStorage } from './PhoneStorage';
 import { INITIAL_CLOCK_OFFSET_MS, SimulatedClock } from './SimulatedClock';
 import type { StatusStore } from './status';
@@ -18,8 +18,11 @@ export interface Hardware {
   camera: SimulatedCamera;
 }
 
-export async function startHardware(status: StatusStore): Promise<Hardware> {
-  const controls = createPersistentStore('controls', DEFAULT_CONTROLS);
+export async function startHardware(
+  status: StatusStore,
+  initialControls?: Partial<Controls>,
+): Promise<Hardware> {
+  const controls = createPersistentStore('controls', { ...DEFAULT_CONTROLS, ...initialControls });
   const storage = await PhoneStorage.open();
   const savedClock = createPersistentStore('clock', { offsetMs: INITIAL_CLOCK_OFFSET_MS });
   const clock = new SimulatedClock(savedClock.getState().offsetMs);

@@ -1,5 +1,4 @@
 import getPort from 'get-port';
-import { MailDev } from 'maildev';
 
 export interface ReceivedMail {
   to: string[];
@@ -25,6 +24,8 @@ interface MailServerOptions {
 /** Starts an SMTP server on loopback that keeps mail instead of delivering it. */
 export async function startMailServer(options: MailServerOptions): Promise<MailServer> {
   const inboxPort = options.inboxPort ?? (await getPort({ host: '127.0.0.1' }));
+  // MailDev can be imported only as an ES module, and this file is loaded as CommonJS.
+  const { MailDev } = await import('maildev');
   const mailDev = new MailDev({
     smtp: 0,
     ip: '127.0.0.1',

@@ -99,13 +99,17 @@ async function runProcesses(teardown: Teardown): Promise<never> {
   throw new Error(await Promise.race(exits));
 }
 
-const teardown = new Teardown();
-try {
-  await Promise.race([runProcesses(teardown), once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-} catch (error) {
-  console.error(error instanceof SetupError ? `\n${error.message}\n` : error);
-  process.exitCode = 1;
+async function main(): Promise<void> {
+  const teardown = new Teardown();
+  try {
+    await Promise.race([runProcesses(teardown), once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  } catch (error) {
+    console.error(error instanceof SetupError ? `\n${error.message}\n` : error);
+    process.exitCode = 1;
+  }
+  await teardown.runSteps();
+  // Exiting also ends a process that was still starting.
+  process.exit();
 }
-await teardown.runSteps();
-// Exiting also ends a process that was still starting.
-process.exit();
+
+void main();

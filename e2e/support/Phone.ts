@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import type { PreviewConfig } from '../../dev/config';
-import type { Controls } from '../../dev/phone/controls';
+import { createPermissions, type Controls } from '../../dev/phone/controls';
 import type { Backend } from '../../dev/runner/backend';
 import type { TripPlan } from '../../dev/seed/recordTrip';
 import type {} from '../../dev/Simulator';
 import type { Segment } from '../../src/services/segments/types';
 import type { Settings } from '../../src/services/settings/types';
+import { pressButton } from './pageActions';
 
 /** Few frames keep encoding fast; landscape gives videos the shape of a mounted phone's. */
 const TEST_CONTROLS: Partial<Controls> = { frameRate: 2, orientation: 'landscape' };
@@ -32,18 +33,18 @@ export function createCredentials(): Credentials {
 export class Phone {
   private constructor(readonly page: Page) {}
 
-  static async open(page: Page, backend: Pick<Backend, 'url' | 'issuerUrl'>): Promise<Phone> {
+  static async open(page: Page, backend: Backend, { hasTestLogin = false } = {}): Promise<Phone> {
     const config: PreviewConfig = {
       serverUrl: backend.url,
       issuerUrl: backend.issuerUrl,
-      hasTestLogin: false,
+      hasTestLogin,
+      initialControls: TEST_CONTROLS,
     };
     await page.addInitScript((value) => (window.previewConfig = value), config);
     // With a running preview, a file saved meanwhile would otherwise reload the page mid-test.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});
     const phone = new Phone(page);
     await phone.launchApp();
-    await phone.setControls(TEST_CONTROLS);
     return phone;
   }
 
@@ -65,15 +66,7 @@ export class Phone {
   }
 
   async completeOnboarding(): Promise<void> {
-    await this.setControls({
-      permissions: {
-        camera: 'granted',
-        microphone: 'granted',
-        location: 'granted',
-        backgroundLocation: 'granted',
-        notifications: 'granted',
-      },
-    });
+    await this.setControls({ permissions: createPermissions('granted') });
     await this.updateSettings({ hasCompletedOnboarding: true });
   }
 
@@ -115,7 +108,22 @@ export class Phone {
     return this.page.evaluate((value) => window.simulator.setFreeBytes(value), freeBytes);
   }
 
-  /** Records a whole trip and resolves to its segments. */
+  /** Presses Start with the clock paused, so that only `advanceTime` lengthens the trip. */
+  async startRecording(): Promise<void> {
+    await this.setControls({ clockSpeed: 0 });
+    await pressButton(this.page, 'Start recording');
+    await expect(this.page.getByRole('timer')).toHaveText('REC 0:00');
+  }
+
+  /** Presses Stop, lets the clock run again, and resolves to the trip's segments. */
+  async stopRecording(): Promise<Segment[]> {
+    await pressButton(this.page, 'Stop recording');
+    await expect(this.page.getByRole('timer')).toHaveText('Ready');
+    await this.setControls({ clockSpeed: 1 });
+    return this.listLatestSegments();
+  }
+
+  /** Records a whole trip without the Record screen, and resolves to its segments. */
   async recordDrive(plan: TripPlan): Promise<Segment[]> {
     await this.page.evaluate((value) => window.simulator.recordTrip(value), plan);
     return this.listLatestSegments();
