@@ -1,0 +1,275 @@
+import { readFile } from 'node:fs/promises';
+
+import { createEvidence, rebuildChain, signChain } from '../testdata/createEvidence';
+import { getVector, vectors } from '../testdata/vectors';
+import { getBundleContents, writeArchive } from '../testdata/writeBundle';
+import { listSeriousViolations } from './support/accessibility';
+import { expect } from './support/fixtures';
+import { createPlayableEvidence, test } from './support/ReviewerPage';
+
+const MARKUP = '<img src=x onerror=alert(1)>';
+const WARNINGS = ['gps_withheld', 'time_inconsistent', 'uncovered_file'];
+
+for (const { name, expected, ...evidence } of vectors.cases) {
+  test(`the page gives the expected result for the vector "${name}"`, async ({
+    reviewer,
+    page,
+  }) => {
+    await reviewer.checkEvidence(evidence);
+
+    const { verdict } = reviewer;
+    const badRows = page.locator('button:is([data-status=modified], [data-status=missing])');
+    const [firstBadNumber] = await badRows.locator('> :first-child').allTextContents();
+    const causes = await verdict
+      .locator('[data-cause]')
+      .evaluateAll((items) => items.map((item) => item.dataset.cause ?? ''));
+    expect({
+      verdict: await verdict.getAttribute('data-verdict'),
+      status: await verdict.getAttribute('data-status'),
+      receiptStatus: await verdict.getAttribute('data-receipt-status'),
+      firstBadIndex: firstBadNumber ? Number(firstBadNumber) - 1 : null,
+      warnings: causes.filter((cause) => WARNINGS.includes(cause)),
+    }).toEqual(expected);
+  });
+}
+
+test('a green verdict names the range and the server’s time in UTC', async ({ reviewer }) => {
+  await reviewer.checkEvidence(getVector('unchanged'));
+
+  await expect(reviewer.verdict).toContainText(
+    'Intact, and confirmed within 2 seconds of recording',
+  );
+  await expect(reviewer.verdict).toContainText('January 9, 2027 08:41:00 – 08:42:15 UTC');
+  await expect(reviewer.verdict).toContainText('January 9, 2027 08:42:16 UTC');
+});
+
+test('a chain rebuilt to show an earlier time is amber, and says since when it holds', async ({
+  reviewer,
+}) => {
+  const evidence = await createEvidence(['a']);
+  evidence.manifest = JSON.parse(JSON.stringify(evidence.manifest).replaceAll('T08:', 'T05:'));
+  await rebuildChain(evidence.manifest);
+  signChain(evidence.manifest, 3 * 3_600_000);
+
+  await reviewer.checkEvidence(evidence);
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'warn');
+  await expect(reviewer.verdict).toContainText('unchanged only since January 9, 2027 08:41:30 UTC');
+});
+
+test('receipts of another server are not trusted', async ({ reviewer, page }) => {
+  await page.unroute('**/receipt-keys');
+
+  await reviewer.checkEvidence(getVector('unchanged'));
+
+  await expect(reviewer.verdict).toContainText('a key that this server does not know');
+});
+
+test('files are still checked when the keys cannot be loaded', async ({ reviewer, page }) => {
+  await page.route('**/receipt-keys', (route) => route.abort());
+
+  await reviewer.checkEvidence(getVector('unchanged'));
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'warn');
+  await expect(reviewer.verdict).toContainText('The server’s keys could not be loaded');
+});
+
+test('a truncated manifest could not be read, and is not called modified', async ({
+  reviewer,
+  page,
+}) => {
+  const { manifest, files } = getVector('unchanged');
+
+  await reviewer.chooseFiles({ ...files, 'manifest.json': JSON.stringify(manifest).slice(0, 900) });
+
+  await expect(page.getByRole('alert')).toContainText(/Could not be read.*cut off or damaged/);
+  await expect(page.getByText('Modified')).toHaveCount(0);
+});
+
+test('a re-encoded video is modified, with a hint to ask for the original', async ({
+  reviewer,
+}) => {
+  const evidence = getVector('unchanged');
+  evidence.files['clip-0002.mp4'] = 're-encoded';
+
+  await reviewer.checkEvidence(evidence);
+
+  await expect(reviewer.verdict).toContainText('Modified: clip 2');
+  await expect(reviewer.verdict).toContainText('ask the driver for the original ZIP or a link');
+});
+
+test('a bundle that was saved, renamed and zipped again is green', async ({
+  reviewer,
+}, testInfo) => {
+  const manifestText = JSON.stringify(getVector('unchanged').manifest, null, '\t');
+  const contents = {
+    'claim/manifest.json': `\uFEFF${manifestText.replaceAll('\n', '\r\n')}`,
+    'claim/CLIP-0001.MP4': 'segment 0 bytes',
+    'claim/crash.mov': 'segment 1 bytes',
+    'claim/clip-0003 (1).mp4': 'segment 2 bytes',
+    '__MACOSX/claim/._manifest.json': 'resource fork',
+  };
+
+  await reviewer.chooseArchive(await writeArchive(testInfo.outputPath('claim.zip'), contents, 6));
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
+});
+
+test('a manifest past the segment limit is refused', async ({ reviewer, page }) => {
+  const manifest = { ...getVector('unchanged').manifest, segments: Array(5001).fill({}) };
+
+  await reviewer.chooseFiles({ 'manifest.json': JSON.stringify(manifest) });
+
+  await expect(page.getByRole('alert')).toContainText('more than 5,000 clips');
+});
+
+test('markup in a reported field or a file name shows as text', async ({ reviewer, page }) => {
+  const { manifest, files } = getVector('unchanged');
+  manifest.segments.forEach((segment) => (segment.camera = MARKUP));
+
+  await reviewer.checkEvidence({ manifest, files: { ...files, [`${MARKUP} $t(none).txt`]: '' } });
+
+  await expect(page.getByRole('region', { name: 'Reported by the phone' })).toContainText(MARKUP);
+  await expect(reviewer.verdict).toContainText(`${MARKUP} $t(none).txt`);
+});
+
+test('markup in an unreadable manifest shows as text', async ({ reviewer, page }) => {
+  await reviewer.chooseFiles({ 'manifest.json': JSON.stringify({ format: MARKUP }) });
+
+  await expect(page.getByText(MARKUP)).toBeVisible();
+});
+
+test('checking local files sends nothing to the server', async ({ reviewer, page }) => {
+  const requests: string[] = [];
+  page.on('request', (request) =>
+    requests.push(`${request.method()} ${new URL(request.url()).pathname}`),
+  );
+
+  await reviewer.checkEvidence(getVector('unchanged'));
+
+  const apiRequests = requests.filter((request) => /^\w+ \/(?!verify\/assets\/)/.test(request));
+  expect(apiRequests).toEqual(['GET /receipt-keys']);
+});
+
+test('an unknown link says that it does not exist', async ({ reviewer, page }) => {
+  await reviewer.open('UNKNOWNTOKEN');
+
+  await expect(page.getByRole('heading', { name: 'This link does not exist' })).toBeVisible();
+});
+
+test('a link can be tried again after a lost connection', async ({ reviewer, page }) => {
+  await reviewer.routeShare(getVector('unchanged'));
+  await page.route('**/shared/videos/1', (route) => route.abort(), { times: 1 });
+  await reviewer.open('TOKEN');
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
+});
+
+test('a check can be cancelled', async ({ reviewer, page }) => {
+  await reviewer.routeShare(getVector('unchanged'));
+  await page.route('**/shared/videos/1', () => {});
+  await reviewer.open('TOKEN');
+  await expect(page.getByText('Clips checked: 1 of 3')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await expect(page.getByText('Drop the ZIP that the driver sent')).toBeVisible();
+});
+
+test('the ZIP downloaded from a link is green', async ({ reviewer, page }) => {
+  await reviewer.routeShare(getVector('unchanged'));
+  await reviewer.open('TOKEN');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download all (ZIP)' }).click();
+  const path = await (await download).path();
+
+  await page.getByRole('button', { name: 'Check other files' }).click();
+  await reviewer.chooseArchive(path);
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
+});
+
+test('an unplayable video is still verified, and can be downloaded', async ({
+  reviewer,
+  page,
+}, testInfo) => {
+  const contents = getBundleContents(getVector('unchanged'));
+  await reviewer.chooseArchive(await writeArchive(testInfo.outputPath('export.zip'), contents));
+  await expect(page.getByText('It was still checked, and is intact.')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download clip 1' }).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toBe('segment 0 bytes');
+});
+
+test('a modified video is not played', async ({ reviewer, page }) => {
+  const evidence = await createPlayableEvidence();
+  evidence.files['clip-0002.mp4'] = evidence.files['clip-0001.mp4'] ?? '';
+  await reviewer.checkEvidence(evidence);
+
+  await page.getByRole('button', { name: 'Next clip' }).click();
+
+  await expect(page.getByText('This clip is not played')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('playback goes on into the next clip', async ({ reviewer, page }) => {
+  await reviewer.checkEvidence(await createPlayableEvidence());
+  await page.getByRole('slider').fill('29000');
+
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+
+  await expect(page.getByText('2027-01-09 17:41:31 +09:00')).toBeVisible();
+  await expect(page.locator('video')).toHaveAccessibleName('Clip 2');
+});
+
+test('selecting the route seeks, and the overlay shows that sample', async ({ reviewer, page }) => {
+  await reviewer.checkEvidence(await createPlayableEvidence());
+  const routeStart = page.getByRole('img', { name: 'The route' }).locator('circle').first();
+  await page.getByRole('slider').fill('70000');
+
+  await routeStart.click({ force: true });
+
+  await expect(page.getByRole('group', { name: 'Time, position and speed' })).toHaveText(
+    '2027-01-09 17:41:00 +09:0037.56652, 126.9779727 mph',
+  );
+});
+
+test('the printed report has every hash and signature, and the limits of the check', async ({
+  reviewer,
+  page,
+}) => {
+  const evidence = getVector('unchanged');
+  await reviewer.checkEvidence(evidence);
+
+  await page.emulateMedia({ media: 'print' });
+
+  const printedText = await page.locator('main').innerText();
+  for (const { sha256, gpsDigest, linkHash, receipt } of evidence.manifest.segments) {
+    for (const value of [sha256, gpsDigest, linkHash, receipt?.signature])
+      expect(printedText).toContain(value);
+  }
+  expect(printedText).toContain('That the camera saw a real scene');
+  await expect(page.getByRole('button')).toHaveCount(0);
+});
+
+test('the language changes without another check', async ({ reviewer, page }) => {
+  await reviewer.checkEvidence(getVector('unchanged'));
+
+  await page.getByLabel('Language').selectOption('es');
+
+  await expect(reviewer.verdict).toContainText('Intacta y confirmada en un plazo de 2 segundos');
+});
+
+test('the start page and a report have no serious accessibility violation', async ({
+  reviewer,
+  page,
+}) => {
+  const startViolations = await listSeriousViolations(page);
+  await reviewer.checkEvidence(getVector('entry removed'));
+
+  expect([...startViolations, ...(await listSeriousViolations(page))]).toEqual([]);
+});
