@@ -3,7 +3,7 @@ import type { AccountBridge, LocalServices } from '../../src/services/types';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 import { FakeProcess } from './FakeProcess';
 
-const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
+export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
 
 export interface LocalTestServices extends LocalServices, AccountBridge {
   platform: TestPlatform;
