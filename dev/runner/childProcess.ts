@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { execa, type Options } from 'execa';
+import type { Options } from 'execa';
 
 import { ROOT_DIRECTORY } from './paths';
 
@@ -21,22 +21,27 @@ export interface ProcessOptions {
 
 const BASE_OPTIONS = { cwd: ROOT_DIRECTORY, preferLocal: true, stdin: 'ignore' } satisfies Options;
 
+// execa can be imported only as an ES module, and this file is loaded as CommonJS.
+const importExeca = () => import('execa');
+
 /** Runs a command to its end. On failure the error message holds its output. */
 export async function runCommand(
   command: string,
   args: string[],
   env?: ProcessOptions['env'],
 ): Promise<string> {
+  const { execa } = await importExeca();
   const { stdout } = await execa(command, args, { ...BASE_OPTIONS, env });
   return stdout;
 }
 
 /** Starts a long-running command, which also ends when this process exits. */
-export function startProcess(
+export async function startProcess(
   command: string,
   args: string[],
   { env, onOutputLine }: ProcessOptions = {},
-): RunningProcess {
+): Promise<RunningProcess> {
+  const { execa } = await importExeca();
   const child = execa(command, args, {
     ...BASE_OPTIONS,
     env,

@@ -26,11 +26,15 @@ interface MetroOptions extends ProcessOptions {
 
 export async function startMetro(options: MetroOptions): Promise<RunningProcess> {
   const { projectDirectory, port, args, env, onOutputLine } = options;
-  const child = startProcess('expo', ['start', projectDirectory, '--port', `${port}`, ...args], {
-    // Metro does not watch files when `CI` is set.
-    env: { ...EXPO_ENV, CI: undefined, ...env },
-    onOutputLine,
-  });
+  const child = await startProcess(
+    'expo',
+    ['start', projectDirectory, '--port', `${port}`, ...args],
+    {
+      // Metro does not watch files when `CI` is set.
+      env: { ...EXPO_ENV, CI: undefined, ...env },
+      onOutputLine,
+    },
+  );
   await waitUntilServing(child, `http://127.0.0.1:${port}/status`);
   return child;
 }

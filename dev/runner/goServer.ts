@@ -56,7 +56,7 @@ export async function startGoServer(options: GoServerOptions): Promise<GoServer>
   await mkdir(blobDirectory, { recursive: true });
   if (!existsSync(keyPath)) await runSubcommand(['generate-key', '--output', keyPath]);
   await runSubcommand(['migrate']);
-  const child = startProcess(options.binaryPath, ['serve'], {
+  const child = await startProcess(options.binaryPath, ['serve'], {
     env,
     onOutputLine: options.onOutputLine,
   });
