@@ -1,5 +1,5 @@
 import type { Platform } from '../../src/services/platform';
-import type { TestPlatform } from './createTestPlatform';
+import type { FakeRecorder } from './FakeRecorder';
 
 const NEVER_SETTLED = new Promise<never>(() => {});
 
@@ -15,7 +15,7 @@ export class FakeProcess {
   private isFileReadable = true;
   private readonly killListeners: (() => void)[] = [];
 
-  constructor(private readonly device: TestPlatform) {
+  constructor(private readonly device: Platform & { recorder: FakeRecorder }) {
     this.platform = {
       ...device,
       files: this.interceptCalls(device.files),

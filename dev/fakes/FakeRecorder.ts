@@ -60,7 +60,7 @@ export class FakeRecorder extends FakeEventSource<RecorderEvent> implements Reco
 
   constructor(
     private readonly clock: Clock,
-    private readonly files: MemoryFileStore,
+    private readonly files: Pick<MemoryFileStore, 'writeSparseFile' | 'readText' | 'getSizeBytes'>,
   ) {
     super();
   }

@@ -7,8 +7,7 @@ import { ImpactTracker } from './ImpactTracker';
 import { addOpenSegment, startNextTrip, updateOpenSegment } from './journal';
 
 const MAX_PAUSE_MS = 10 * 60_000;
-/** Receivers may report faster than 1 Hz. The interval leaves room for jitter. */
-const MIN_SAMPLE_INTERVAL_MS = 500;
+const SAMPLE_INTERVAL_MS = 1000;
 
 interface CurrentSegment {
   fileIndex: number;
@@ -34,7 +33,7 @@ function normalizeMeasurement(value: number | null): number | null {
 export class TripWriter {
   private readonly impacts: ImpactTracker;
   private current: CurrentSegment | null = null;
-  private lastSampleMs = -Infinity;
+  private nextSampleMs = -Infinity;
 
   constructor(
     private readonly platform: Platform,
@@ -84,9 +83,12 @@ export class TripWriter {
   /** Returns the fix as stored, or null when it was dropped. */
   addLocation(elapsedMs: number, rawFix: LocationFix): LocationFix | null {
     const timeMs = this.getTimeMs(elapsedMs);
-    if (!isValidPosition(rawFix) || timeMs - this.lastSampleMs < MIN_SAMPLE_INTERVAL_MS)
-      return null;
-    this.lastSampleMs = timeMs;
+    if (!isValidPosition(rawFix) || timeMs < this.nextSampleMs) return null;
+    // Thins a faster receiver to 1 Hz, and leaves half an interval for the jitter of a 1 Hz one.
+    this.nextSampleMs = Math.max(
+      this.nextSampleMs + SAMPLE_INTERVAL_MS,
+      timeMs + SAMPLE_INTERVAL_MS / 2,
+    );
     const fix = {
       lat: rawFix.lat,
       lon: rawFix.lon,
@@ -137,6 +139,6 @@ export class TripWriter {
     this.recording = startNextTrip(this.platform, this.recording);
     this.anchor = { wallClockMs: this.platform.clock.getWallClockMs(), elapsedMs };
     this.current = null;
-    this.lastSampleMs = -Infinity;
+    this.nextSampleMs = -Infinity;
   }
 }

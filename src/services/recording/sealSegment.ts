@@ -4,6 +4,7 @@ import {
   gpsTracks,
   pendingGpsSamples,
   segments,
+  trips,
   type OpenRecording,
   type OpenSegment,
 } from '../../database/schema';
@@ -60,6 +61,16 @@ async function describeContent(files: FileStore, filePath: string, request: Seal
   } as const;
 }
 
+function getChainId(database: Database, tripId: string): string {
+  const trip = database
+    .select({ chainId: trips.chainId })
+    .from(trips)
+    .where(eq(trips.id, tripId))
+    .get();
+  if (!trip) throw new Error(`sealSegment: trip ${tripId} does not exist`);
+  return trip.chainId;
+}
+
 function findChainEnd(database: Database, chainId: string) {
   const { sequence, linkHash, tripId } = segments;
   return database
@@ -105,8 +116,7 @@ export async function sealSegment(
   const samples = selectSamples(database, request);
   const gpsDigest = await computeGpsDigest(samples, hashText);
 
-  const chainId = findTrip(database, tripId)?.chainId;
-  if (!chainId) throw new Error(`sealSegment: trip ${tripId} does not exist`);
+  const chainId = getChainId(database, tripId);
   const chainEnd = findChainEnd(database, chainId);
   const prevLinkHash = chainEnd?.linkHash ?? ZERO_HASH;
   const link = { id: crypto.createId(), tripId, index, startedAt, gpsDigest, prevLinkHash };

@@ -144,6 +144,20 @@ describe('sealing', () => {
     expect(getSampleCounts(app, tripId)).toEqual([0, 0]);
   });
 
+  it('thins a 10 Hz receiver to one sample a second', async () => {
+    const app = await launchLocalServices();
+    app.platform.recorder.getFix = () => null;
+    const tripId = await startTrip(app);
+    await app.platform.clock.advanceTime(10_000);
+
+    for (let elapsedMs = 0; elapsedMs < 9500; elapsedMs += 100) {
+      app.platform.recorder.emitEvent({ type: 'location', elapsedMs, fix: FIX });
+    }
+    await stopTrip(app);
+
+    expect(getSampleCounts(app, tripId)).toEqual([10]);
+  });
+
   it('stores a speed that is not a number as unknown', async () => {
     const app = await launchLocalServices();
     app.platform.recorder.getFix = () => ({ ...FIX, speedMps: NaN });

@@ -52,18 +52,23 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
   const retainedSets = new Set<ReadonlySet<string>>();
   const thumbnailQueue = new PQueue({ concurrency: 1 });
   const pruneQueue = new PQueue({ concurrency: 1 });
+  let totals = EMPTY_TOTALS;
   let freeBytes: number | null = null;
 
   function publishUsage(): void {
-    const userId = userId$.peek();
-    const totals = userId ? getUserTotals(database, userId) : EMPTY_TOTALS;
     usage$.set(computeStorageUsage(totals, settings$.loopCapMB.peek(), freeBytes));
   }
 
+  function incrementRevision(): void {
+    revision$.set(revision$.peek() + 1);
+  }
+
   function notifyChange(): void {
+    const userId = userId$.peek();
+    totals = userId ? getUserTotals(database, userId) : EMPTY_TOTALS;
     batch(() => {
       publishUsage();
-      revision$.set(revision$.peek() + 1);
+      incrementRevision();
     });
   }
 
@@ -98,10 +103,15 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
   function pruneSegments(userId: string, { needsFreeSpace }: { needsFreeSpace: boolean }) {
     return pruneQueue.add(async () => {
       const scope = createPruneScope(userId);
-      await pruneToCap(platform, scope, settings$.loopCapMB.peek() * BYTES_PER_MB);
-      if (needsFreeSpace) await pruneForFreeSpace(platform, scope);
+      let prunedCount = await pruneToCap(
+        platform,
+        scope,
+        settings$.loopCapMB.peek() * BYTES_PER_MB,
+      );
+      if (needsFreeSpace) prunedCount += await pruneForFreeSpace(platform, scope);
       freeBytes = await files.getFreeBytes();
-      notifyChange();
+      if (prunedCount > 0) notifyChange();
+      else publishUsage();
       return freeBytes >= MIN_FREE_BYTES;
     });
   }
@@ -118,7 +128,7 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
   function requestThumbnail(segmentId: string): void {
     thumbnailQueue
       .add(async () => {
-        if (await createThumbnail(platform, segmentId)) notifyChange();
+        if (await createThumbnail(platform, segmentId)) incrementRevision();
       })
       .catch((error: unknown) => reportError(`creating the thumbnail of ${segmentId}`, error));
   }

@@ -60,8 +60,8 @@ async function pruneOldestSegments(
   scope: PruneScope,
   excessBytes: number,
   sparedCount: number,
-): Promise<void> {
-  if (excessBytes <= 0) return;
+): Promise<number> {
+  if (excessBytes <= 0) return 0;
   const { database } = platform;
   const targets: TombstoneTarget[] = [];
   let remainingBytes = excessBytes;
@@ -70,22 +70,28 @@ async function pruneOldestSegments(
     remainingBytes -= candidate.sizeBytes;
     if (remainingBytes <= 0) break;
   }
-  if (targets.length === 0) return;
+  if (targets.length === 0) return 0;
   const paths = database.transaction(() => writeTombstones(database, targets, 'pruned'));
   await deleteScheduledFiles(platform, paths);
+  return targets.length;
 }
 
-export function pruneToCap(platform: Platform, scope: PruneScope, capBytes: number): Promise<void> {
+/** Resolves to the number of pruned segments, as `pruneForFreeSpace` does. */
+export function pruneToCap(
+  platform: Platform,
+  scope: PruneScope,
+  capBytes: number,
+): Promise<number> {
   const { localBytes } = getUserTotals(platform.database, scope.userId);
   return pruneOldestSegments(platform, scope, localBytes - capBytes, SPARED_SEGMENT_COUNT);
 }
 
-export async function pruneForFreeSpace(platform: Platform, scope: PruneScope): Promise<void> {
+export async function pruneForFreeSpace(platform: Platform, scope: PruneScope): Promise<number> {
   const freeBytes = await platform.files.getFreeBytes();
-  if (freeBytes >= LOW_FREE_BYTES) return;
+  if (freeBytes >= LOW_FREE_BYTES) return 0;
   const { localBytes, protectedBytes } = getUserTotals(platform.database, scope.userId);
   // Footage is not given up when even all of it would leave too little space to record.
-  if (freeBytes + localBytes - protectedBytes < MIN_FREE_BYTES) return;
+  if (freeBytes + localBytes - protectedBytes < MIN_FREE_BYTES) return 0;
   const excessBytes = LOW_FREE_BYTES - freeBytes;
-  await pruneOldestSegments(platform, scope, excessBytes, SPARED_SEGMENT_COUNT_WHEN_LOW);
+  return pruneOldestSegments(platform, scope, excessBytes, SPARED_SEGMENT_COUNT_WHEN_LOW);
 }
