@@ -15,11 +15,17 @@ const STARTED = { status: 'running', progress: null } as const;
 
 export type AsyncQuery<Result> = ReturnType<typeof useAsyncQuery<Result>>;
 
-/** Runs the memoized `query` on mount and whenever it changes, and aborts the run it replaces. */
-export function useAsyncQuery<Result>(query: (options: OperationOptions) => Promise<Result>) {
+/**
+ * Runs the memoized `query` on mount and whenever it or `refreshKey` changes, and aborts the run
+ * that it replaces.
+ */
+export function useAsyncQuery<Result>(
+  query: (options: OperationOptions) => Promise<Result>,
+  refreshKey?: unknown,
+) {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
-  const run = useMemo(() => ({ query, attempt }), [query, attempt]);
+  const run = useMemo(() => ({ query, refreshKey, attempt }), [query, refreshKey, attempt]);
   // The state names its run, so that the result of an earlier query is never shown for this one.
   const [latest, setLatest] = useState<{ run: unknown; state: QueryState<Result> } | null>(null);
   const state = latest?.run === run ? latest.state : STARTED;

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ExportOptions, ExportPhase, ExportRange } from '../services/export/types';
+import type { SegmentsService } from '../services/segments/types';
 import type { OperationOptions } from '../types/domain';
 import { useAsyncAction } from './useAsyncAction';
 import { useAsyncQuery } from './useAsyncQuery';
@@ -21,11 +22,19 @@ export function useExport(range: ExportRange) {
   const controllerRef = useRef<AbortController | null>(null);
 
   const summary = useSegmentsQuery(useCallback(() => exports.getSummary(range), [exports, range]));
+  const isConfirmed = useSegmentsQuery(
+    useCallback(
+      (segments: SegmentsService) => segments.getSegments(range).every(({ receipt }) => receipt),
+      [range],
+    ),
+  );
   const verdictQuery = useAsyncQuery(
     useCallback(
       (options: OperationOptions) => exports.verifyRange(range, options),
       [exports, range],
     ),
+    // The last receipt can turn the verdict green.
+    isConfirmed,
   );
 
   const fileExport = useAsyncAction((exportFile: (options: ExportOptions) => Promise<unknown>) => {

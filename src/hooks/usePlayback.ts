@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { getSegmentRange } from '../evidence';
 import type { Segment } from '../services/segments/types';
@@ -18,7 +18,7 @@ export function usePlayback(initialSegment: Segment) {
   const timeline = useTripTimeline(initialSegment.tripId);
   const { segments, samples } = timeline;
   const isFocused = useIsFocused();
-  const [player, attachPlayer] = useState<VideoPlayerHandle | null>(null);
+  const playerRef = useRef<VideoPlayerHandle>(null);
   const [segmentId, setSegmentId] = useState(initialSegment.id);
   const [isPlayRequested, setIsPlayRequested] = useState(true);
   const [playbackRate, setPlaybackRate] = useState(1);
@@ -37,7 +37,7 @@ export function usePlayback(initialSegment: Segment) {
 
   function seekSegment(target: Segment, positionMs = 0) {
     timeMs$.set(getSegmentRange(target).startMs + positionMs);
-    if (target.id === segment.id) player?.seekTo(positionMs);
+    if (target.id === segment.id) playerRef.current?.seekTo(positionMs);
     else setSegmentId(target.id);
   }
 
@@ -70,7 +70,7 @@ export function usePlayback(initialSegment: Segment) {
     isPlaying,
     isUnplayable,
     playbackRate,
-    attachPlayer,
+    playerRef,
     setPlaybackRate,
     seekSegment,
     seekCoordinate,

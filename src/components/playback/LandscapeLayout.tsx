@@ -9,9 +9,10 @@ interface LandscapeLayoutProps {
   header: ReactNode;
   player: ReactNode;
   details: ReactNode;
+  actions: ReactNode;
 }
 
-export function LandscapeLayout({ header, player, details }: LandscapeLayoutProps) {
+export function LandscapeLayout({ header, player, details, actions }: LandscapeLayoutProps) {
   const { colors } = useTheme();
   const { top, right, bottom, left } = useScreenInsets();
   const padding = {
@@ -26,7 +27,10 @@ export function LandscapeLayout({ header, player, details }: LandscapeLayoutProp
       <View style={styles.player}>{player}</View>
       <View style={styles.side}>
         {header}
-        <ScrollView contentContainerStyle={styles.details}>{details}</ScrollView>
+        <ScrollView contentContainerStyle={styles.details}>
+          {details}
+          {actions}
+        </ScrollView>
       </View>
     </View>
   );

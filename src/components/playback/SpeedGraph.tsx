@@ -6,10 +6,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import type { TimelineImpact } from '../../hooks/useTripTimeline';
 import { buildSpeedGraph, type TelemetrySample } from '../../telemetry';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { Text } from '../ui';
 
-const IMPACT_LABEL_WIDTH = 48;
+const IMPACT_LABEL_WIDTH = 56;
 
 interface SpeedGraphProps {
   samples: readonly TelemetrySample[];
@@ -63,6 +63,7 @@ export const SpeedGraph = memo(function SpeedGraph({ samples, impacts, ...area }
           maxFontSizeMultiplier={1.2}
           style={[
             styles.label,
+            { backgroundColor: colors.surfaceRaised },
             strongest.x + IMPACT_LABEL_WIDTH > width
               ? { right: width - strongest.x }
               : { left: strongest.x },
@@ -77,5 +78,11 @@ export const SpeedGraph = memo(function SpeedGraph({ samples, impacts, ...area }
 
 const styles = StyleSheet.create({
   graph: { pointerEvents: 'none' },
-  label: { position: 'absolute', bottom: spacing.xs, paddingHorizontal: spacing.xs + 2 },
+  label: {
+    position: 'absolute',
+    top: 0,
+    marginHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.xs,
+  },
 });

@@ -82,7 +82,6 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
     <>
       <RoutePanel playback={playback} />
       <SegmentNotices segment={segment} tripSegments={segments} onRestore={openRestoreDialog} />
-      <PlaybackActions segment={segment} onPause={playback.pause} />
       {isRestoring && (
         <RestoreDialog
           segments={[segment]}
@@ -92,14 +91,15 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
       )}
     </>
   );
+  const actions = <PlaybackActions segment={segment} onPause={playback.pause} />;
 
   if (isFullScreen) {
     const onClose = () => setIsFullScreen(false);
     return <FullScreenPlayer {...{ stage, scrubber, controls, onClose }} />;
   }
-  if (isLandscape) return <LandscapeLayout header={header} player={player} details={details} />;
+  if (isLandscape) return <LandscapeLayout {...{ header, player, details, actions }} />;
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={actions} contentStyle={styles.portraitContent}>
       {player}
       {details}
     </Screen>
@@ -107,6 +107,7 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
 }
 
 const styles = StyleSheet.create({
+  portraitContent: { paddingBottom: 0 },
   portraitStage: { aspectRatio: 16 / 9, marginHorizontal: -spacing.md },
   landscapeStage: { flex: 1, borderRadius: radii.md },
   fullStage: { flex: 1 },

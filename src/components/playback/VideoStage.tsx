@@ -17,7 +17,7 @@ interface VideoStageProps {
 /** The video with its overlay. A remount continues from the current time. */
 export function VideoStage({ playback, onRestore, style }: VideoStageProps) {
   const { VideoPlayer } = useDeviceViews();
-  const { segment, canPlay, attachPlayer } = playback;
+  const { segment, canPlay, playerRef } = playback;
   const videoUri = useFileUri(canPlay ? segment.filePath : null);
   const posterUri = useFileUri(canPlay ? segment.thumbnailPath : null);
 
@@ -29,7 +29,7 @@ export function VideoStage({ playback, onRestore, style }: VideoStageProps) {
         )}
         {videoUri !== null && (
           <VideoPlayer
-            ref={attachPlayer}
+            ref={playerRef}
             uri={videoUri}
             startPositionMs={playback.timeMs$.peek() - playback.range.startMs}
             isPlaying={playback.isPlaying}

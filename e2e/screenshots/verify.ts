@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { expect, scene } from '../support/scene';
+
+async function verifyAgain(page: Page, expectedStatus: string): Promise<void> {
+  await page.getByRole('button', { name: 'Verify again' }).click();
+  await expect(page.getByRole('heading', { name: expectedStatus })).toBeVisible();
+}
+
+scene('verify results', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  const [first, second, third] = await phone.recordDrive({ seconds: 75 });
+  await phone.waitUntilBackedUp();
+  await phone.navigate(`/verify?segmentId=${first?.id}`);
+  await page.getByRole('radio', { name: 'Whole trip' }).click();
+  await expect(page.getByText('All 3 clips are exactly')).toBeVisible();
+  await capture('verify-intact');
+
+  await page.evaluate(
+    (segmentId) =>
+      window.simulator.services.segments.deleteSegments({ segmentId }, { includesBackup: true }),
+    first?.id ?? '',
+  );
+  await verifyAgain(page, 'Deleted');
+  await capture('verify-deleted');
+
+  await page.evaluate(
+    (path) => window.simulator.platform.files.deletePath(path),
+    third?.filePath ?? '',
+  );
+  await verifyAgain(page, 'Missing');
+  await capture('verify-missing');
+
+  await phone.corruptSegment(second?.index ?? 0);
+  await verifyAgain(page, 'Modified');
+  await capture('verify-modified');
+
+  await page.getByRole('button', { name: /^2.*Modified$/ }).click();
+  await capture('verify-details');
+});
+
+scene('verify offline with a gap', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.navigate('/verify');
+  await expect(page.getByText('Nothing to verify yet')).toBeVisible();
+  await capture('verify-empty');
+
+  await phone.setControls({ network: 'none' });
+  await page.evaluate(() => window.simulator.services.recording.startRecording());
+  await phone.advanceTime(20);
+  await phone.setControls({ isCameraTaken: true });
+  await phone.advanceTime(40);
+  await phone.setControls({ isCameraTaken: false });
+  await phone.advanceTime(20);
+  await page.evaluate(() => window.simulator.services.recording.stopRecording());
+  const [first] = await phone.listLatestSegments();
+  await phone.navigate(`/verify?tripId=${first?.tripId}`);
+  await expect(page.getByText('Awaiting confirmation')).toBeVisible();
+  await capture('verify-awaiting');
+
+  await page.evaluate(() => {
+    window.simulator.platform.files.hashFile = () => new Promise(() => {});
+  });
+  await page.getByRole('button', { name: 'Verify again' }).click();
+  await capture('verify-progress');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await capture('verify-cancelled');
+});
+
+scene('verify on a new phone', async ({ phone, page, capture }) => {
+  const credentials = await phone.signUp();
+  const [first] = await phone.recordDrive({ seconds: 75 });
+  await phone.waitUntilBackedUp();
+  await phone.erasePhone();
+  await phone.completeOnboarding();
+  await page.evaluate((input) => window.simulator.services.auth.signIn(input), credentials);
+  await expect.poll(() => phone.listLatestSegments()).toHaveLength(3);
+  await phone.navigate(`/verify?tripId=${first?.tripId}`);
+  await expect(page.getByRole('heading', { name: 'Pruned' })).toBeVisible();
+  await capture('verify-pruned');
+});
