@@ -1,5 +1,5 @@
 import { pressButton, waitForText } from '../support/pageActions';
-import { scene } from '../support/scene';
+import { expect, scene } from '../support/scene';
 
 const MB = 2 ** 20;
 
@@ -58,6 +58,14 @@ scene('clips: trips and menus', async ({ phone, page, capture }) => {
   await capture('clips-trip-menu');
   await pressButton(page, 'Delete trip');
   await capture('clips-delete-trip');
+
+  await page.evaluate(() => {
+    // The deletion stays in progress while no file is removed.
+    window.simulator.platform.files.deletePath = () => new Promise(() => {});
+  });
+  await pressButton(page, 'Delete from this phone');
+  await waitForText(page, 'Deleting…');
+  await capture('clips-deleting');
 });
 
 scene('clips: row states', async ({ phone, page, capture }) => {
@@ -67,11 +75,12 @@ scene('clips: row states', async ({ phone, page, capture }) => {
   await phone.advanceTime(31);
   await phone.waitUntilBackedUp();
   await phone.setControls({ network: 'none' });
-  await phone.advanceTime(30);
-  // The next seal finds the device low on space and prunes both earlier segments.
+  // The next seal finds the device low on space and prunes.
   await phone.setFreeBytes(400 * MB);
+  await phone.advanceTime(30);
+  await expect.poll(async () => (await phone.listLatestSegments())[0]?.state).toBe('pruned');
   await phone.setFreeBytes(30_000 * MB);
-  await phone.advanceTime(128);
+  await phone.advanceTime(110);
   await page.evaluate(() => window.simulator.services.recording.stopRecording());
 
   await phone.corruptSegment(4);

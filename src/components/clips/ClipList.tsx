@@ -9,7 +9,7 @@ import { SegmentRow } from './SegmentRow';
 import { TripHeader } from './TripHeader';
 
 /** Under this width, measured in unscaled text, pictures give way to words. */
-const MIN_REGULAR_WIDTH = 375;
+const MIN_REGULAR_WIDTH = 380;
 
 interface ClipListProps {
   items: ClipListItem[];

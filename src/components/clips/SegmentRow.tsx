@@ -36,20 +36,15 @@ export function SegmentRow({
   const status = getChainStatus(segment);
   const placeholderIcon =
     segment.state === 'sealed' ? undefined : CHAIN_STATUS_APPEARANCE[segment.state].icon;
+  const uploadIcon = <UploadStateIcon state={segment.uploadState} />;
 
   return (
     <CardSlice isFirst={false} isLast={isLast}>
-      <Touchable
-        testID="clip-row"
-        feedback="highlight"
-        onPress={onPress}
-        onLongPress={onOpenMenu}
-        style={styles.row}
-      >
+      <Touchable feedback="highlight" onPress={onPress} onLongPress={onOpenMenu} style={styles.row}>
         <SegmentThumbnail
           thumbnailPath={segment.thumbnailPath}
           placeholderIcon={placeholderIcon}
-          width={isNarrow ? 72 : 96}
+          width={isNarrow ? 68 : 96}
         />
         <View style={styles.details}>
           <View style={styles.line}>
@@ -59,6 +54,7 @@ export function SegmentRow({
             <Text variant="caption" color="secondaryText">
               {formatTimer(Math.round(segment.durationMs / 1000) * 1000)}
             </Text>
+            {isNarrow && <View style={styles.inlineIcon}>{uploadIcon}</View>}
           </View>
           <View style={styles.line}>
             <ChainStatusChip status={status} />
@@ -66,7 +62,7 @@ export function SegmentRow({
             {isBackupOnly(segment) && <Chip tone="primary" label={t('clips.backupOnly')} />}
           </View>
         </View>
-        <UploadStateIcon state={segment.uploadState} />
+        {!isNarrow && uploadIcon}
       </Touchable>
       <IconButton
         icon="ellipsis-vertical"
@@ -88,7 +84,8 @@ const styles = StyleSheet.create({
     paddingRight: MIN_TOUCH_SIZE - 2,
     paddingVertical: spacing.sm + 2,
   },
-  details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms, paddingRight: spacing.xs },
+  details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  inlineIcon: { marginLeft: 'auto' },
   menu: { position: 'absolute', top: 0, right: 0, bottom: 0 },
 });

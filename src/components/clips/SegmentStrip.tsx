@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { type ColorName, radii } from '../../theme';
+import { type ColorName, radii, videoColors } from '../../theme';
 
 /** Above this count, cells are too narrow to tell apart, so equal neighbours are drawn as one. */
 const MAX_SEPARATE_CELLS = 40;
@@ -24,6 +24,8 @@ function groupCells(cellColors: readonly ColorName[]) {
 /** Decorative: the rows or the text beside it give each status in words. */
 export function SegmentStrip({ cellColors }: SegmentStripProps) {
   const { colors } = useTheme();
+  // The light theme's `warning` is a brown made for text, too close to `error` in a thin bar.
+  const fills = { ...colors, warning: videoColors.protect };
   const runs = groupCells(cellColors);
   return (
     <View aria-hidden style={[styles.strip, runs.length <= MAX_SEPARATE_CELLS && styles.spaced]}>
@@ -31,7 +33,7 @@ export function SegmentStrip({ cellColors }: SegmentStripProps) {
         <View
           key={index}
           style={[
-            { flexGrow: cellCount, backgroundColor: colors[color] },
+            { flexGrow: cellCount, backgroundColor: fills[color] },
             runs.length <= MAX_SEPARATE_CELLS && styles.visibleRun,
           ]}
         />

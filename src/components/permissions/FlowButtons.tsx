@@ -38,7 +38,7 @@ export function FlowButtons({ flow }: FlowButtonsProps) {
   }
 
   return (
-    <View style={[styles.buttons, isLandscape && styles.row]}>
+    <View style={[styles.buttons, isLandscape ? styles.row : step === 'camera' && styles.twoRows]}>
       {getActions().map((action, index) => (
         <Button
           key={index}
@@ -55,5 +55,7 @@ const styles = StyleSheet.create({
   // The main action stays at the bottom, under the same thumb at every step.
   buttons: { flexDirection: 'column-reverse', gap: spacing.xs },
   row: { flexDirection: 'row-reverse' },
+  // Keeps room for the button that a refusal adds, so that the text above does not move.
+  twoRows: { minHeight: 100 },
   fill: { flex: 1 },
 });

@@ -3,10 +3,11 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
 import { useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme';
-import { Icon, type IconName } from '../ui';
+import { Icon, type IconName, IconTile } from '../ui';
 
-/** A shorter window gives its room to the text. */
-const MIN_WINDOW_HEIGHT = 640;
+// A shorter window gives its room to the text.
+const MIN_HEIGHT_FOR_ROAD = 760;
+const MIN_HEIGHT_FOR_TILE = 640;
 
 interface StepIllustrationProps {
   icon: IconName;
@@ -16,7 +17,8 @@ interface StepIllustrationProps {
 export function StepIllustration({ icon }: StepIllustrationProps) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  if (height < MIN_HEIGHT_FOR_TILE) return null;
+  if (height < MIN_HEIGHT_FOR_ROAD) return <IconTile icon={icon} size="large" />;
 
   return (
     <View aria-hidden style={styles.area}>

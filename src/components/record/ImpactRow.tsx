@@ -56,17 +56,6 @@ export function ImpactRow({
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
-          <RadioList
-            label={t('record.summary.decision')}
-            size="small"
-            options={[
-              { value: 'keep', label: t('record.summary.keep') },
-              { value: 'extend', label: t('record.summary.keepAround') },
-              { value: 'release', label: t('record.summary.release') },
-            ]}
-            value={decision}
-            onChange={onDecide}
-          />
           {segmentId !== null && (
             <View style={styles.actions}>
               <Button
@@ -87,6 +76,17 @@ export function ImpactRow({
               />
             </View>
           )}
+          <RadioList
+            label={t('record.summary.decision')}
+            size="small"
+            options={[
+              { value: 'keep', label: t('record.summary.keep') },
+              { value: 'extend', label: t('record.summary.keepAround') },
+              { value: 'release', label: t('record.summary.release') },
+            ]}
+            value={decision}
+            onChange={onDecide}
+          />
         </View>
       )}
     </View>
@@ -96,7 +96,7 @@ export function ImpactRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, padding: spacing.ms },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  details: { gap: spacing.sm, paddingHorizontal: spacing.ms, paddingBottom: spacing.ms },
+  details: { gap: spacing.xs, paddingHorizontal: spacing.ms, paddingBottom: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

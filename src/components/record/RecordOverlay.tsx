@@ -20,6 +20,8 @@ import { SpeedReadout } from './SpeedReadout';
 
 /** A window whose shorter side is under this has no room for the large speed. */
 const MIN_LARGE_SPEED_SIDE = 360;
+/** A shorter portrait window has no room for a notice and three rows of controls. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface RecordOverlayProps {
   controls: RecordControls;
@@ -33,6 +35,7 @@ export function RecordOverlay({ controls, notices, onDim }: RecordOverlayProps) 
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const isRecording = useIsRecording();
+  const isShort = height < MIN_REGULAR_HEIGHT;
 
   const padding = {
     paddingTop: insets.top + spacing.ms,
@@ -42,6 +45,7 @@ export function RecordOverlay({ controls, notices, onDim }: RecordOverlayProps) 
   };
   const headerButtons = <HeaderButtons onDim={isRecording ? onDim : undefined} />;
   const recordButton = <RecordButton onPress={controls.toggleRecording} />;
+  const protectBar = <ProtectButton shape="bar" onPress={controls.protectSegments} />;
   const gpsPill = <GpsPill onAllowLocation={() => controls.allowPermission('location')} />;
   const telemetry = (
     <View style={[styles.telemetry, !isLandscape && styles.spread]}>
@@ -59,7 +63,8 @@ export function RecordOverlay({ controls, notices, onDim }: RecordOverlayProps) 
         style={[styles.shade, styles.topShade, { height: insets.top + spacing.xxl }]}
       />
       <LinearGradient
-        colors={[videoColors.gradientStart, videoColors.gradientEnd]}
+        colors={[videoColors.gradientStart, videoColors.panel, videoColors.gradientEnd]}
+        locations={[0, 0.65, 1]}
         style={[styles.shade, styles.bottomShade]}
       />
       {isLandscape ? (
@@ -96,11 +101,20 @@ export function RecordOverlay({ controls, notices, onDim }: RecordOverlayProps) 
             <FreeStoragePill />
           </View>
           <NoticeStack notices={notices} />
-          {telemetry}
-          {isRecording && <ProtectButton shape="bar" onPress={controls.protectSegments} />}
-          <View style={styles.captureRow}>
-            <CaptureToggles controls={controls}>{recordButton}</CaptureToggles>
-          </View>
+          {(isRecording || !isShort || notices.length === 0) && telemetry}
+          {isRecording && isShort ? (
+            <View style={styles.compactRow}>
+              <View style={styles.column}>{protectBar}</View>
+              {recordButton}
+            </View>
+          ) : (
+            <>
+              {isRecording && protectBar}
+              <View style={styles.captureRow}>
+                <CaptureToggles controls={controls}>{recordButton}</CaptureToggles>
+              </View>
+            </>
+          )}
         </View>
       )}
     </>
@@ -118,6 +132,7 @@ const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   telemetry: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   loop: { flexShrink: 1, flexDirection: 'row', marginBottom: spacing.xs + 2 },
+  compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   captureRow: { marginTop: spacing.sm },
   sideColumn: { width: 124, alignItems: 'center', justifyContent: 'space-between' },
   // A fixed height keeps Start and Stop under the same thumb.

@@ -10,7 +10,7 @@ import type { TripSummary } from '../../services/recording/types';
 import { spacing } from '../../theme';
 import { BackupReminder } from '../clips/BackupReminder';
 import { UploadNowDialog } from '../clips/UploadNowDialog';
-import { Button, Card, IconButton, IconTile, InlineError, ModalPanel, Text } from '../ui';
+import { Button, Card, IconButton, InlineError, ModalPanel, Text } from '../ui';
 import { ImpactRow } from './ImpactRow';
 import { NoticeCard } from './NoticeCard';
 
@@ -36,7 +36,6 @@ export function TripSummarySheet({ summary }: TripSummarySheetProps) {
     <ModalPanel label={title} position="bottom" onClose={review.dismissSummary}>
       <View style={styles.content}>
         <View style={styles.header}>
-          <IconTile icon="warning" tone="warning" />
           <View style={styles.texts}>
             <Text role="heading" variant="subheading">
               {title}

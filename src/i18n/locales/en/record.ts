@@ -121,7 +121,7 @@ export const record = {
     less: 'Show less',
   },
   summary: {
-    explanation: 'Potholes count too. Release what was nothing; the rest stays protected.',
+    explanation: 'Potholes can trigger this too. Clips stay protected unless you release them.',
     keep: 'Keep',
     keepAround: 'Keep two minutes before and after',
     release: 'Release',

@@ -124,7 +124,7 @@ export const record: Translation<typeof source> = {
     less: 'Ver menos',
   },
   summary: {
-    explanation: 'Los baches también cuentan. Libera lo que no fue nada; el resto sigue protegido.',
+    explanation: 'Un bache también puede activarlo. Los clips siguen protegidos si no los liberas.',
     keep: 'Conservar',
     keepAround: 'Conservar dos minutos antes y después',
     release: 'Liberar',

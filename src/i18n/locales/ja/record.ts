@@ -122,7 +122,7 @@ export const record: Translation<typeof source> = {
   },
   summary: {
     explanation:
-      '路面の段差も検知されます。問題のないものは解除してください。残りは保護されたままです。',
+      '路面の段差でも検知されることがあります。解除しない限り、クリップは保護されたままです。',
     keep: '残す',
     keepAround: '前後2分も残す',
     release: '解除',

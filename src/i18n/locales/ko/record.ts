@@ -121,7 +121,7 @@ export const record: Translation<typeof source> = {
     less: '접기',
   },
   summary: {
-    explanation: '노면 충격도 감지됩니다. 별일 아닌 것은 해제하세요. 나머지는 계속 보호됩니다.',
+    explanation: '노면 충격도 감지될 수 있습니다. 해제하지 않으면 클립은 계속 보호됩니다.',
     keep: '보관',
     keepAround: '앞뒤 2분까지 보관',
     release: '해제',
