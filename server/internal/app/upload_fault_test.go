@@ -90,7 +90,7 @@ func TestConnectionCutMidBlockStoresNothing(t *testing.T) {
 	uploadID := driver.createUpload(video).ID
 	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(server.api.BaseURL, "http://"))
 	require.NoError(t, err)
-	defer connection.Close()
+	defer func() { assert.NoError(t, connection.Close()) }()
 	pause := server.blobs.pauseNextPut(beforeWrite)
 
 	_, err = fmt.Fprintf(connection, "%s HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Length: 100\r\n\r\n%s",

@@ -2,7 +2,6 @@ package blob_test
 
 import (
 	"bytes"
-	"context"
 	"crypto/rand"
 	"errors"
 	"io"
@@ -10,13 +9,11 @@ import (
 	"testing"
 	"testing/iotest"
 
-	"github.com/caarlos0/env/v11"
-	"github.com/minio/minio-go/v7"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"roadseal/server/internal/blob"
-	"roadseal/server/internal/config"
+	"roadseal/server/internal/blob/tempbucket"
 )
 
 func newDiskStore(t *testing.T) blob.Store {
@@ -25,28 +22,12 @@ func newDiskStore(t *testing.T) blob.Store {
 	return store
 }
 
-// newS3Store creates a bucket for the test, and removes it afterwards.
 func newS3Store(t *testing.T) blob.Store {
-	settings, err := env.ParseAsWithOptions[config.S3](env.Options{Prefix: "TEST_S3_"})
+	store, err := blob.NewS3Store(t.Context(), tempbucket.Create(t))
 	require.NoError(t, err)
-	if settings.Endpoint == "" {
-		t.Skip("TEST_S3_ENDPOINT is not set, so the S3 store is not tested")
-	}
-	settings.Bucket = "roadseal-test-" + strings.ToLower(rand.Text())
-	client, err := blob.NewS3Client(settings)
-	require.NoError(t, err)
-	require.NoError(t, client.MakeBucket(t.Context(), settings.Bucket, minio.MakeBucketOptions{}))
-	store, err := blob.NewS3Store(t.Context(), settings)
-	require.NoError(t, err)
-	t.Cleanup(func() {
-		ctx := context.Background()
-		assert.NoError(t, store.WalkKeys(ctx, func(key string) error { return store.Delete(ctx, key) }))
-		assert.NoError(t, client.RemoveBucket(ctx, settings.Bucket))
-	})
 	return store
 }
 
-// The stores take turns, because a small S3 server can hold only a few buckets.
 func TestStores(t *testing.T) {
 	t.Parallel()
 	for storeName, newStore := range map[string]func(*testing.T) blob.Store{"disk": newDiskStore, "s3": newS3Store} {
