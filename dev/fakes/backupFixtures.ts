@@ -1,5 +1,7 @@
 import type { NetworkType } from '../../src/services/platform';
+import { createTestPlatform } from './createTestPlatform';
 import { createTestServices, TEST_CREDENTIALS, type TestServices } from './createTestServices';
+import { createFakeGoogleIdToken } from './FakeApiAccounts';
 import { recordTrip } from './recordTrip';
 
 export const OTHER_CREDENTIALS = { email: 'other@example.com', password: 'another-password' };
@@ -34,6 +36,14 @@ export async function launchWithTrip(
     userId: app.auth.user$.peek()?.id,
     getUploadStates: () => app.segments.getSegments({ tripId }).map((row) => row.uploadState),
   };
+}
+
+export async function launchWithGoogleAccount() {
+  const platform = await createTestPlatform();
+  platform.googleSignIn = { requestIdToken: async () => createFakeGoogleIdToken('g@example.com') };
+  const app = await createTestServices({ platform, isSignedIn: false });
+  await app.auth.signInWithGoogle();
+  return app;
 }
 
 /** Kills the app and starts it again on the same phone. */

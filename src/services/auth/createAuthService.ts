@@ -1,6 +1,6 @@
-import { ServiceError } from '../api/errors';
+import { getErrorCode, isProblem, ServiceError } from '../api/errors';
 import { reportFailure } from '../api/reportFailure';
-import type { Api } from '../api/types';
+import type { Api, Schemas } from '../api/types';
 import type { AccountBridge } from '../types';
 import { eraseAccount } from './accountErasure';
 import type { BackupDependencies } from './dependencies';
@@ -32,6 +32,8 @@ export function createAuthService(
   const { platform, settings, sessions, recording } = dependencies;
   const getLocale = () => settings.settings$.peek().locale;
 
+  const unconfirmedDeletions = new WeakSet<UserSession>();
+
   sessions.addSessionListener((session) => startLocaleSync(dependencies, session));
 
   async function requestGoogleIdToken(): Promise<string> {
@@ -45,6 +47,33 @@ export function createAuthService(
     });
     if (idToken === null) throw new ServiceError('google_cancelled', 'the prompt was closed');
     return idToken;
+  }
+
+  /** A deletion whose reply was lost shows on the next try as a session that no longer exists. */
+  async function requestDeletion(session: UserSession, proof: Schemas['Reauthentication']) {
+    try {
+      await session.sendRequest((sessionApi) => sessionApi.deleteAccount(proof));
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'network_unavailable' || code === 'server_unavailable') {
+        unconfirmedDeletions.add(session);
+      }
+      const isRepeated = unconfirmedDeletions.has(session);
+      if (code !== 'session_expired' || !isRepeated || (await canSignIn(proof))) throw error;
+    }
+  }
+
+  /** Tells a deleted account from a revoked session. A Google sign-in would create the account. */
+  async function canSignIn({ password }: Schemas['Reauthentication']): Promise<boolean> {
+    const email = sessions.user$.peek()?.email;
+    if (email === undefined || password === undefined) return false;
+    try {
+      await api.signIn({ email, password });
+      return true;
+    } catch (error) {
+      if (isProblem(error, 'invalid_credentials')) return false;
+      throw error;
+    }
   }
 
   return {
@@ -88,7 +117,7 @@ export function createAuthService(
         reauthentication.provider === 'email'
           ? { password: reauthentication.password }
           : { idToken: await requestGoogleIdToken() };
-      await session.sendRequest((sessionApi) => sessionApi.deleteAccount(proof));
+      await requestDeletion(session, proof);
       await eraseAccount(dependencies, bridge, session.userId);
     },
   };

@@ -17,12 +17,13 @@ function findUnsentSegment({ platform, session }: SessionContext): Segment | und
     .where(
       and(
         eq(segments.userId, session.userId),
-        // A bound parameter would keep SQLite from using the partial index.
+        // SQLite picks the partial index only for this literal condition and this order.
         sql`pendingMetadataChanges > 0`,
         isNotNull(segments.receipt),
         notInArray(segments.uploadState, ['queued', 'failed']),
       ),
     )
+    .orderBy(segments.ordinal)
     .limit(1)
     .get();
 }
