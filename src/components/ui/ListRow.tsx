@@ -44,7 +44,7 @@ export function ListRow({
         {icon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.wrappingLine}>
           <View style={[styles.texts, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
-            <Text color={tone === 'error' ? 'error' : 'text'}>{title}</Text>
+            <Text color={tone === 'error' && onPress ? 'error' : 'text'}>{title}</Text>
             {description !== undefined && (
               <Text variant="caption" color="secondaryText">
                 {description}

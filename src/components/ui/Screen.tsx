@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -39,6 +40,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On iOS the scroll view makes room itself, which also scrolls to the focused field.
+      enabled={Platform.OS === 'android'}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View
@@ -57,6 +60,7 @@ export function Screen({
           <ScrollView
             // Lets a hardware keyboard scroll content that has no control in it.
             tabIndex={0}
+            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,

@@ -32,7 +32,8 @@ export function Slider({
 
   return (
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}

@@ -18,7 +18,7 @@ export function Spinner({ size = 'small', color = 'primaryText' }: SpinnerProps)
     <ActivityIndicator
       size={size}
       color={colors[color]}
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       style={size === 'large' && styles.large}
     />
   );
