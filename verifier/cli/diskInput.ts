@@ -1,4 +1,4 @@
-import { createReadStream, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { open, opendir, stat, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
@@ -7,7 +7,13 @@ import { Reader } from '@zip.js/zip.js/index-native.js';
 import { isSystemFile } from '../../src/evidence';
 import { listArchiveFiles } from '../input/archive';
 import { openBundle, type Bundle } from '../input/bundle';
-import { checkFileCount, createReadError, isArchivePath, type InputFile } from '../input/inputFile';
+import {
+  checkFileCount,
+  createReadError,
+  isArchivePath,
+  type ChunkHandler,
+  type InputFile,
+} from '../input/inputFile';
 
 const CHUNK_BYTES = 1024 ** 2;
 
@@ -22,9 +28,38 @@ class FileHandleReader extends Reader<FileHandle> {
 
   override async readUint8Array(position: number, length: number): Promise<Uint8Array> {
     const byteCount = Math.max(0, Math.min(length, this.size - position));
-    const bytes = new Uint8Array(Buffer.allocUnsafeSlow(byteCount).buffer);
+    const bytes = new Uint8Array(byteCount);
     const { bytesRead } = await this.handle.read(bytes, 0, byteCount, position);
     return bytes.subarray(0, bytesRead);
+  }
+}
+
+/** Reuses one buffer: a new one for each chunk costs as much as hashing it. */
+async function streamRange(
+  handle: FileHandle,
+  start: number,
+  end: number,
+  onChunk: ChunkHandler,
+): Promise<void> {
+  const buffer = new Uint8Array(Math.min(CHUNK_BYTES, end - start));
+  for (let position = start; position < end;) {
+    const byteCount = Math.min(buffer.length, end - position);
+    const { bytesRead } = await handle.read(buffer, 0, byteCount, position);
+    if (bytesRead === 0) return;
+    onChunk(buffer.subarray(0, bytesRead));
+    position += bytesRead;
+  }
+}
+
+async function withFileHandle<Result>(
+  path: string,
+  processFile: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const handle = await open(path);
+  try {
+    return await processFile(handle);
+  } finally {
+    await handle.close();
   }
 }
 
@@ -35,13 +70,9 @@ function createDiskFile(directory: string, path: string): InputFile {
   return {
     path,
     sizeBytes: stats?.size ?? 0,
-    async pipeTo(sink) {
+    async streamChunks(onChunk) {
       if (!stats?.isFile()) throw createReadError(path, 'expected a regular file');
-      const writer = sink.getWriter();
-      for await (const chunk of createReadStream(absolutePath, { highWaterMark: CHUNK_BYTES })) {
-        await writer.write(chunk);
-      }
-      await writer.close();
+      await withFileHandle(absolutePath, (handle) => streamRange(handle, 0, stats.size, onChunk));
     },
   };
 }
@@ -71,11 +102,11 @@ export async function withBundle<Result>(
     const manifestFile = createDiskFile(dirname(path), basename(path));
     return processBundle(await openBundle(await listDirectoryFiles(dirname(path)), manifestFile));
   }
-  const handle = await open(path);
-  try {
-    const files = await listArchiveFiles(new FileHandleReader(handle, stats.size));
-    return await processBundle(await openBundle(files));
-  } finally {
-    await handle.close();
-  }
+  return withFileHandle(path, async (handle) => {
+    const files = await listArchiveFiles({
+      reader: new FileHandleReader(handle, stats.size),
+      streamRange: (start, end, onChunk) => streamRange(handle, start, end, onChunk),
+    });
+    return processBundle(await openBundle(files));
+  });
 }

@@ -6,6 +6,7 @@ import {
   createReadError,
   getErrorMessage,
   normalizePath,
+  type ChunkHandler,
   type InputFile,
 } from './inputFile';
 
@@ -13,7 +14,20 @@ import {
 const MAX_EXPANSION_RATIO = 100;
 const ALWAYS_ALLOWED_BYTES = 1024 ** 3;
 
-configure({ useWebWorkers: false, chunkSize: 1024 ** 2 });
+const STORED_METHOD = 0;
+
+export interface ArchiveSource {
+  reader: Reader<unknown>;
+  /** Streams a range of the archive's own bytes. */
+  streamRange(
+    start: number,
+    end: number,
+    onChunk: ChunkHandler,
+    signal?: AbortSignal,
+  ): Promise<void>;
+}
+
+configure({ useWebWorkers: false });
 
 async function readFileEntries(reader: Reader<unknown>): Promise<FileEntry[]> {
   const zipReader = new ZipReader(reader, { normalizeFilename: normalizePath });
@@ -23,7 +37,6 @@ async function readFileEntries(reader: Reader<unknown>): Promise<FileEntry[]> {
       onprogress: (_, entryCount) => checkFileCount(entryCount),
     })) {
       if (!entry.directory) entries.push(entry);
-      checkFileCount(entries.length);
     }
   } catch (cause) {
     if (cause instanceof EvidenceError) throw cause;
@@ -43,19 +56,33 @@ function checkExpandedSize(entries: readonly FileEntry[], archiveBytes: number):
   );
 }
 
+async function streamEntry(
+  source: ArchiveSource,
+  entry: FileEntry,
+  onChunk: ChunkHandler,
+  signal?: AbortSignal,
+): Promise<void> {
+  if (entry.compressionMethod === STORED_METHOD && !entry.encrypted) {
+    // An export's videos are stored. Reading them in place spares the copies of a stream pipeline;
+    // this call only validates the entry's header, which gives the offset.
+    await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true });
+    const start = entry.localDirectory?.dataOffset;
+    if (start === undefined) throw new Error('the entry has no local header');
+    return source.streamRange(start, start + entry.compressedSize, onChunk, signal);
+  }
+  await entry.getData(new WritableStream({ write: onChunk }), { signal });
+}
+
 /** Lists a ZIP's files without extracting them. CRCs are not checked: SHA-256 decides. */
-export async function listArchiveFiles(reader: Reader<unknown>): Promise<InputFile[]> {
-  const entries = await readFileEntries(reader);
-  checkExpandedSize(entries, reader.size);
+export async function listArchiveFiles(source: ArchiveSource): Promise<InputFile[]> {
+  const entries = await readFileEntries(source.reader);
+  checkExpandedSize(entries, source.reader.size);
   return entries.map((entry) => ({
     path: entry.filename,
     sizeBytes: entry.uncompressedSize,
-    async pipeTo(sink, signal) {
-      try {
-        await entry.getData(sink, { signal });
-      } catch (cause) {
+    streamChunks: (onChunk, signal) =>
+      streamEntry(source, entry, onChunk, signal).catch((cause: unknown) => {
         throw createReadError(entry.filename, cause);
-      }
-    },
+      }),
   }));
 }

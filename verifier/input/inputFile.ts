@@ -3,42 +3,39 @@ import { EvidenceError, type SuppliedFile } from '../../src/evidence';
 /** Room for a video and a macOS resource fork for every segment of the longest manifest. */
 const MAX_FILE_COUNT = 20_000;
 
-export type ByteSink = WritableStream<Uint8Array<ArrayBuffer>>;
+/** `chunk` is valid only during the call, because a reader may reuse its buffer. */
+export type ChunkHandler = (chunk: Uint8Array) => void;
 
 /** A file on disk, in a ZIP or behind a share link. */
 export interface InputFile extends SuppliedFile {
-  /** Writes the file's bytes to `sink` and closes it. Can be called again. */
-  pipeTo(sink: ByteSink, signal?: AbortSignal): Promise<void>;
+  /** Passes the file's bytes to `onChunk` in order. Can be called again. */
+  streamChunks(onChunk: ChunkHandler, signal?: AbortSignal): Promise<void>;
 }
 
-/** Passes each chunk of `file` to `onChunk`. Throws `EvidenceError` when the file cannot be read. */
+/** Streams `file`, and throws `EvidenceError` as soon as it proves not to have its stated size. */
 export async function readChunks(
   file: InputFile,
-  onChunk: (chunk: Uint8Array<ArrayBuffer>) => void,
+  onChunk: ChunkHandler,
   signal?: AbortSignal,
 ): Promise<void> {
   let receivedBytes = 0;
-  const sink: ByteSink = new WritableStream({
-    write(chunk) {
-      receivedBytes += chunk.length;
-      // Limits are checked against `sizeBytes`, which an archive can understate.
-      if (receivedBytes > file.sizeBytes) {
-        throw createReadError(file.path, `expected ${file.sizeBytes} bytes, received more`);
-      }
-      onChunk(chunk);
-    },
-  });
-  await file.pipeTo(sink, signal);
-  if (receivedBytes < file.sizeBytes) {
-    throw createReadError(file.path, `expected ${file.sizeBytes} bytes, received ${receivedBytes}`);
-  }
+  const createSizeError = () =>
+    createReadError(file.path, `expected ${file.sizeBytes} bytes, received ${receivedBytes}`);
+  await file.streamChunks((chunk) => {
+    receivedBytes += chunk.length;
+    if (receivedBytes > file.sizeBytes) throw createSizeError();
+    onChunk(chunk);
+  }, signal);
+  if (receivedBytes < file.sizeBytes) throw createSizeError();
 }
 
+/** Reads the whole file into the start of `buffer`. */
 export async function readBytes(
   file: InputFile,
   signal?: AbortSignal,
+  buffer = new ArrayBuffer(file.sizeBytes),
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = new Uint8Array(file.sizeBytes);
+  const bytes = new Uint8Array(buffer, 0, file.sizeBytes);
   let offset = 0;
   const appendChunk = (chunk: Uint8Array) => {
     bytes.set(chunk, offset);

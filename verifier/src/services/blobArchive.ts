@@ -2,9 +2,14 @@ import { BlobReader, BlobWriter, ZipWriter } from '@zip.js/zip.js/index-native.j
 
 import { listArchiveFiles } from '../../input/archive';
 import type { InputFile } from '../../input/inputFile';
+import { streamBlob } from './blobFile';
 
 export function listBlobArchiveFiles(archive: Blob): Promise<InputFile[]> {
-  return listArchiveFiles(new BlobReader(archive));
+  return listArchiveFiles({
+    reader: new BlobReader(archive),
+    streamRange: (start, end, onChunk, signal) =>
+      streamBlob(archive.slice(start, end), onChunk, signal),
+  });
 }
 
 /** An uncompressed ZIP of `entries`, which are read one at a time. */

@@ -3,7 +3,7 @@ import type { Progress } from '../../../src/types/domain';
 import { checkBundle } from '../../input/checkBundle';
 import { getErrorMessage } from '../../input/inputFile';
 import { fetchReceiptKeys } from '../../input/receiptKeys';
-import { browserHasher } from './browserHasher';
+import { createBrowserHasher } from './browserHasher';
 import { AccessError } from './failure';
 import { openLocalBundle } from './localInput';
 import { buildReport, type Report } from './report';
@@ -35,7 +35,10 @@ export async function checkEvidence(
     loadKeys(),
   ]);
   onProgress({ completed: 0, total: bundle.manifest.segments.length });
-  const verification = await checkBundle(bundle, keys, browserHasher, { signal, onProgress });
+  const verification = await checkBundle(bundle, keys, createBrowserHasher(), {
+    signal,
+    onProgress,
+  });
   const context = { checkedAtMs: Date.now(), shareExpiresAt: bundle.expiresAt, keysError };
   return buildReport(bundle.manifest, verification, context);
 }

@@ -6,17 +6,10 @@ import {
   normalizePath,
   type InputFile,
 } from '../../input/inputFile';
+import { createBlobFile } from './blobFile';
 
 /** The drop zone adds `relativePath`, which includes a dropped directory. */
 type DroppedFile = File & { relativePath?: string };
-
-export function createBlobFile(path: string, blob: Blob): InputFile {
-  return {
-    path,
-    sizeBytes: blob.size,
-    pipeTo: (sink, signal) => blob.stream().pipeTo(sink, { signal }),
-  };
-}
 
 /** Opens what the reviewer dropped: a ZIP, a directory or loose files. */
 export async function openLocalBundle(files: readonly DroppedFile[]): Promise<Bundle> {

@@ -2,8 +2,8 @@ import { BUNDLE_FILE_NAMES } from '../../../src/evidence';
 import type { components } from '../../../src/services/api/schema.gen';
 import { openBundle, type Bundle } from '../../input/bundle';
 import { getErrorMessage, type InputFile } from '../../input/inputFile';
+import { createBlobFile, streamBlob } from './blobFile';
 import { AccessError } from './failure';
-import { createBlobFile } from './localInput';
 
 type Schemas = components['schemas'];
 
@@ -48,10 +48,10 @@ function createSharedFiles(videos: readonly Schemas['SharedVideo'][], token: str
     return {
       path: fileName,
       sizeBytes,
-      async pipeTo(sink, signal) {
+      async streamChunks(onChunk, signal) {
         const blob = cachedBlob ?? (await fetchShared(`/shared/videos/${index}`, token, signal));
         if (isCached) cachedBlob = blob;
-        await blob.stream().pipeTo(sink, { signal });
+        await streamBlob(blob, onChunk, signal);
       },
     };
   });

@@ -39,7 +39,7 @@
   word-break: keep-all;
 }
 
-:root:lang(ja) :is(h1, h2) {
+:root:lang(ja) {
   word-break: auto-phrase;
 }
 

@@ -36,6 +36,9 @@ export function createFormatters(locale: string) {
       return `${formatDateTime(startMs, offsetMinutes)} – ${end} ${zone}`;
     },
 
+    formatClockRange: ({ startMs, endMs }: TimeRange, offsetMinutes: number) =>
+      `${formatClockTime(startMs, offsetMinutes)} – ${formatClockTime(endMs, offsetMinutes)} ${formatUtcOffset(offsetMinutes)}`,
+
     formatDuration(durationMs: number): string {
       const { unit, unitMs } = getDurationUnit(durationMs);
       return formatUnit(durationMs / unitMs, unit, 'long');

@@ -8,6 +8,7 @@
 
 .group {
   display: flex;
+  gap: 1px;
 }
 
 .group:first-child {

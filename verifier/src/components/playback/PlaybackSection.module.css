@@ -19,10 +19,15 @@
   display: grid;
   flex: auto;
   grid-template-columns: minmax(0, 1fr);
-  min-height: min-content;
-  aspect-ratio: 16 / 9;
   background: var(--video-background);
   color: var(--on-video);
+}
+
+/* A 16:9 minimum, which a long notice may exceed. */
+.stage::before {
+  grid-area: 1 / 1;
+  aspect-ratio: 16 / 9;
+  content: '';
 }
 
 .player:fullscreen {
@@ -30,7 +35,7 @@
   border-radius: 0;
 }
 
-.player:fullscreen .stage {
+.player:fullscreen .stage::before {
   aspect-ratio: auto;
 }
 

@@ -8,6 +8,7 @@ import {
   type Projection,
   type TelemetrySample,
 } from '../../../../src/telemetry';
+import type { Units } from '../../../../src/types/domain';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Report } from '../../services/report';
 import styles from './RouteDrawing.module.css';
@@ -16,25 +17,42 @@ export const ROUTE_VIEWPORT = { width: 400, height: 240, padding: 36 };
 
 const MAX_GRID_SIZE_PX = 70;
 
+/** The small and the large unit of the scale bar. */
+const SCALE_UNITS = {
+  metric: [
+    { unit: 'meter', unitM: 1 },
+    { unit: 'kilometer', unitM: 1000 },
+  ],
+  imperial: [
+    { unit: 'yard', unitM: 0.9144 },
+    { unit: 'mile', unitM: 1609.344 },
+  ],
+} as const;
+
 interface Props {
   report: Report;
   projection: Projection;
+  units: Units;
 }
 
-/** The largest of 1, 2 or 5 times a power of ten that is at most `maxDistanceM`. */
-function getRoundDistanceM(maxDistanceM: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM));
-  return magnitude * ([5, 2].find((factor) => factor * magnitude <= maxDistanceM) ?? 1);
+/** The longest distance of 1, 2 or 5 times a power of ten that is at most `maxDistanceM`. */
+function chooseScale(maxDistanceM: number, units: Units) {
+  const [small, large] = SCALE_UNITS[units];
+  const { unit, unitM } = maxDistanceM < large.unitM ? small : large;
+  const maxValue = maxDistanceM / unitM;
+  const magnitude = 10 ** Math.floor(Math.log10(maxValue));
+  const value = magnitude * ([5, 2].find((factor) => factor * magnitude <= maxValue) ?? 1);
+  return { value, unit, distanceM: value * unitM };
 }
 
 /** What does not move during playback: a grid to scale, the route, its ends and the impacts. */
-export const RouteDrawing = memo(function RouteDrawing({ report, projection }: Props) {
+export const RouteDrawing = memo(function RouteDrawing({ report, projection, units }: Props) {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
   const { samples, manifest } = report;
   const { width, height } = ROUTE_VIEWPORT;
-  const gridSizeM = getRoundDistanceM(MAX_GRID_SIZE_PX * projection.metersPerPixel);
-  const gridSize = gridSizeM / projection.metersPerPixel;
+  const scale = chooseScale(MAX_GRID_SIZE_PX * projection.metersPerPixel, units);
+  const gridSize = scale.distanceM / projection.metersPerPixel;
 
   const getCenter = (sample: TelemetrySample | null | undefined) => {
     const point = sample && projection.projectPosition(sample);
@@ -73,11 +91,7 @@ export const RouteDrawing = memo(function RouteDrawing({ report, projection }: P
       ))}
       <g className={styles.annotation} transform={`translate(16 ${height - 12})`}>
         <path d={`M0 -5V0H${gridSize}V-5`} />
-        <text x={gridSize + 6}>
-          {gridSizeM < 1000
-            ? formatUnit(gridSizeM, 'meter', 'short')
-            : formatUnit(gridSizeM / 1000, 'kilometer', 'short')}
-        </text>
+        <text x={gridSize + 6}>{formatUnit(scale.value, scale.unit, 'short')}</text>
       </g>
       <g className={styles.annotation} transform={`translate(${width - 18} 12)`}>
         <path d="M0 14V0M-4 5L0 0L4 5" />

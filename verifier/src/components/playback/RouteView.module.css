@@ -19,7 +19,6 @@
 .legend {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
   gap: 0 16px;
   padding: 8px 16px;
   color: var(--secondary-text);
@@ -33,6 +32,20 @@
   border-top: 3px dotted var(--primary-text);
   vertical-align: middle;
   content: '';
+}
+
+.impact::before {
+  display: inline-block;
+  width: 10px;
+  height: 10px;
+  margin-right: 6px;
+  border-radius: var(--radius-full);
+  background: var(--warning);
+  content: '';
+}
+
+.hint {
+  flex-basis: 100%;
 }
 
 .empty {

@@ -70,7 +70,7 @@ export function RouteView({ report, sample, timeMs, units, onSeek }: Props) {
         viewBox={`0 0 ${ROUTE_VIEWPORT.width} ${ROUTE_VIEWPORT.height}`}
         onClick={handleClick}
       >
-        <RouteDrawing report={report} projection={projection} />
+        <RouteDrawing report={report} projection={projection} units={units} />
         {marker && (
           <g transform={`translate(${marker.x} ${marker.y})`} data-print="hidden">
             <circle r={17} className={styles.halo} />
@@ -79,8 +79,13 @@ export function RouteView({ report, sample, timeMs, units, onSeek }: Props) {
         )}
       </svg>
       <p className={styles.legend}>
-        <span data-print="hidden">{t('route.hint')}</span>
         <span className={styles.dashed}>{t('route.dashed')}</span>
+        {report.manifest.impactEvents.length > 0 && (
+          <span className={styles.impact}>{t('route.impact')}</span>
+        )}
+        <span className={styles.hint} data-print="hidden">
+          {t('route.hint')}
+        </span>
       </p>
     </Card>
   );

@@ -24,12 +24,11 @@
 .track {
   position: relative;
   min-height: 60px;
-  border-radius: 4px;
 }
 
-.track:has(:focus-visible) {
+.track:has(:focus-visible) .playhead::after {
   outline: 2px solid var(--primary-text);
-  outline-offset: 4px;
+  outline-offset: 2px;
 }
 
 .graph {

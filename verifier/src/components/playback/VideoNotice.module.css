@@ -1,10 +1,11 @@
 .notice {
   display: grid;
+  grid-area: 1 / 1;
   place-self: center;
   justify-items: center;
   gap: 4px;
   max-width: 32rem;
-  padding: 24px 16px 56px;
+  padding: 24px 16px 64px;
   text-align: center;
   text-wrap: balance;
 }

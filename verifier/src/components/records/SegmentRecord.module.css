@@ -3,6 +3,12 @@
   break-inside: avoid;
 }
 
+/* A signature then wraps into two lines as long as a hash. */
+.record code {
+  display: block;
+  max-width: 64.5ch;
+}
+
 .header {
   display: flex;
   align-items: center;

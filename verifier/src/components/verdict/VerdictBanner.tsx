@@ -49,7 +49,11 @@ export function VerdictBanner({ report }: Props) {
         <h1 ref={titleRef} tabIndex={-1}>
           {getVerdictTitle(t, format, report)}
         </h1>
-        <p className={styles.summary}>{getVerdictSummary(t, format, report)}</p>
+        <div className={styles.summary}>
+          {getVerdictSummary(t, format, report).map((line) => (
+            <p key={line}>{line}</p>
+          ))}
+        </div>
         {findings.length > 0 && (
           <ul className={styles.findings}>
             {findings.map((finding) => {

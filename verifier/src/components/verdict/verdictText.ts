@@ -25,7 +25,7 @@ export interface CheckSummary {
 }
 
 function getMaxDelayMs(segments: readonly CheckedSegment[]): number {
-  return Math.max(...segments.map(({ delayMs }) => Math.abs(delayMs ?? 0)));
+  return Math.max(0, ...segments.map(({ delayMs }) => Math.abs(delayMs ?? 0)));
 }
 
 function describeClips(t: TFunction, segments: readonly CheckedSegment[]): string {
@@ -46,16 +46,25 @@ export function getVerdictTitle(t: TFunction, format: Formatters, report: Report
   return t(result.status === 'modified' ? 'verdict.modified' : 'verdict.missing', values);
 }
 
-/** Names the time range and the server's time, both in UTC. */
-export function getVerdictSummary(t: TFunction, format: Formatters, report: Report): string {
+/** Two lines: the time range and the server's time, both in UTC. */
+export function getVerdictSummary(t: TFunction, format: Formatters, report: Report): string[] {
   const { result, segments, range } = report;
+  const { utcOffsetMinutes } = report.manifest;
+  const isPass = result.verdict === 'pass';
   const values = { count: segments.length, range: format.formatRange(range) };
-  const coverage = t(result.verdict === 'pass' ? 'verdict.covers' : 'verdict.claims', values);
+  const coverage = [t(isPass ? 'verdict.covers' : 'verdict.claims', values)];
+  if (utcOffsetMinutes !== 0) {
+    coverage.push(
+      t('verdict.localTime', { range: format.formatClockRange(range, utcOffsetMinutes) }),
+    );
+  }
   const confirmedAtMs = getLastConfirmationMs(segments);
-  if (confirmedAtMs === null) return coverage;
+  if (confirmedAtMs === null) return [coverage.join(' ')];
   const time = format.formatUtcTime(confirmedAtMs);
-  const key = result.verdict === 'pass' ? 'verdict.unchangedSince' : 'verdict.lastConfirmed';
-  return `${coverage} ${t(key, { time })}`;
+  return [
+    coverage.join(' '),
+    t(isPass ? 'verdict.unchangedSince' : 'verdict.lastConfirmed', { time }),
+  ];
 }
 
 export function describeFinding(
@@ -68,7 +77,7 @@ export function describeFinding(
   const ellipsis = uncoveredPaths.length > MAX_LISTED_PATHS ? ['…'] : [];
   const text = t(`findings.${cause}`, {
     time: format.formatUtcTime(getLastConfirmationMs(segments) ?? 0),
-    delay: format.formatDurationBound(Math.max(0, getMaxDelayMs(segments))),
+    delay: format.formatDurationBound(getMaxDelayMs(segments)),
     files: [...uncoveredPaths.slice(0, MAX_LISTED_PATHS), ...ellipsis].join(', '),
     detail: report.keysError ?? '',
   });

@@ -100,6 +100,7 @@ export const en = {
     covers_other: '{{count}} consecutive clips, {{range}}.',
     claims_one: 'The manifest lists 1 clip, {{range}}.',
     claims_other: 'The manifest lists {{count}} clips, {{range}}.',
+    localTime: 'Local time reported by the phone: {{range}}.',
     unchangedSince:
       'No video, time or position has changed since the server’s confirmation, completed {{time}}.',
     lastConfirmed: 'The server’s last confirmation is dated {{time}}.',
@@ -224,7 +225,8 @@ export const en = {
     description: 'The route drawn from the sealed GPS positions, {{distance}} long',
     empty: 'There are no verified GPS positions to draw.',
     hint: 'Select a point to jump there',
-    dashed: 'Weak GPS',
+    dashed: 'Weak or no GPS',
+    impact: 'Reported impact',
     north: 'N',
   },
   clips: {

@@ -104,6 +104,7 @@ export const es: Translation = {
     covers_other: '{{count}} clips consecutivos, {{range}}.',
     claims_one: 'El manifiesto contiene 1 clip, {{range}}.',
     claims_other: 'El manifiesto contiene {{count}} clips, {{range}}.',
+    localTime: 'Hora local según el teléfono: {{range}}.',
     unchangedSince:
       'Ningún vídeo, hora o posición ha cambiado desde la confirmación del servidor, completada el {{time}}.',
     lastConfirmed: 'La última confirmación del servidor es del {{time}}.',
@@ -229,7 +230,8 @@ export const es: Translation = {
     description: 'Ruta de {{distance}} trazada con las posiciones GPS selladas',
     empty: 'No hay posiciones GPS verificadas que trazar.',
     hint: 'Elija un punto para ir a él',
-    dashed: 'GPS débil',
+    dashed: 'GPS débil o ausente',
+    impact: 'Impacto declarado',
     north: 'N',
   },
   clips: {

@@ -10,8 +10,8 @@ export const ja: TranslationWithoutSingular = {
     toggleTheme: 'ライトとダークを切り替える',
   },
   start: {
-    headline: 'その映像、改ざんされていませんか？',
-    headlineAccent: '数秒で確かめられます。',
+    headline: '映像に改ざんはないか。',
+    headlineAccent: '数秒でわかります。',
     lead: 'ドライブレコーダー Roadseal のクリップを検証します。アプリもアカウントも不要です。',
     dropTitle: '届いた ZIP をここにドロップ',
     dropHint: 'フォルダ、または manifest.json と動画の組み合わせでも検証できます。',
@@ -103,6 +103,7 @@ export const ja: TranslationWithoutSingular = {
     missing_other: '欠落：{{count}} 件のクリップの動画がありません',
     covers_other: '連続する {{count}} 件のクリップ（{{range}}）。',
     claims_other: 'マニフェストに記載のクリップは {{count}} 件です（{{range}}）。',
+    localTime: '端末が申告した現地時刻：{{range}}。',
     unchangedSince:
       'サーバーの確認（{{time}} 完了）以降、動画・時刻・位置はいずれも変わっていません。',
     lastConfirmed: 'サーバーの最終確認は {{time}} です。',
@@ -150,7 +151,7 @@ export const ja: TranslationWithoutSingular = {
     },
     receipts: {
       success: 'サーバーが確認済み',
-      warning: '時間内に確認されていないクリップあり',
+      warning: '確認の遅れや未確認あり',
       error: '無効な確認があります',
       detail: '{{total}} 件中 {{completed}} 件が録画から {{delay}}以内',
       noneTimely: '録画時刻の裏付けはありません',
@@ -221,7 +222,8 @@ export const ja: TranslationWithoutSingular = {
     description: '封印された GPS 位置から描いた {{distance}} のルート',
     empty: '表示できる検証済みの GPS 位置がありません。',
     hint: 'ルートを選ぶとその地点へ移動',
-    dashed: 'GPS 精度低',
+    dashed: 'GPS 精度低・なし',
+    impact: '申告された衝撃',
     north: '北',
   },
   clips: {

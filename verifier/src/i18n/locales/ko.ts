@@ -95,6 +95,7 @@ export const ko: TranslationWithoutSingular = {
     missing_other: '누락됨: 클립 {{count}}개의 영상이 없습니다',
     covers_other: '연속된 클립 {{count}}개, {{range}}.',
     claims_other: '매니페스트에 기재된 클립 {{count}}개, {{range}}.',
+    localTime: '휴대폰이 보고한 현지 시각: {{range}}.',
     unchangedSince: '서버 확인({{time}} 완료) 이후 영상, 시각, 위치 모두 바뀌지 않았습니다.',
     lastConfirmed: '서버의 마지막 확인 시각은 {{time}}입니다.',
   },
@@ -211,7 +212,8 @@ export const ko: TranslationWithoutSingular = {
     description: '봉인된 GPS 위치로 그린 {{distance}} 경로',
     empty: '표시할 검증된 GPS 위치가 없습니다.',
     hint: '경로를 누르면 그 지점으로 이동',
-    dashed: 'GPS 약함',
+    dashed: 'GPS 약함 또는 없음',
+    impact: '보고된 충격',
     north: '북',
   },
   clips: {
