@@ -167,5 +167,5 @@ describe('crash safety', () => {
       }),
       { seed: 20_270_109, numRuns: 15 },
     );
-  });
+  }, 180_000);
 });

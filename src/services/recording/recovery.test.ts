@@ -125,6 +125,19 @@ describe('recovery at launch', () => {
     });
   });
 
+  it('creates the thumbnail that a kill interrupted', async () => {
+    const app = await launchLocalServices();
+    vi.spyOn(app.platform.thumbnailer, 'createThumbnail').mockReturnValueOnce(
+      new Promise(() => {}),
+    );
+    const [{ id }] = (await recordTrip(app, 10_000)).segments;
+
+    const relaunched = await crashAndRelaunch(app);
+    await app.platform.clock.advanceTime(0);
+
+    expect(relaunched.segments.getSegment(id).thumbnailPath).toMatch(/\.jpg$/);
+  });
+
   it('reports nothing after a clean stop', async () => {
     const app = await launchLocalServices();
     await recordTrip(app, 10_000);

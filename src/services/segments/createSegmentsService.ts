@@ -194,8 +194,16 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
     },
   };
 
+  /** A kill just after a seal leaves the newest segments without their thumbnails. */
+  function requestLatestThumbnails(): void {
+    for (const trip of service.listTrips('all', { limit: 1 })) {
+      for (const { id } of service.listSegments(trip.id, 'all', { limit: 3 })) requestThumbnail(id);
+    }
+  }
+
   const subscriptions = [
     userId$.onChange(notifyChange),
+    userId$.onChange(requestLatestThumbnails),
     settings$.loopCapMB.onChange(applyCapChange),
     platform.appState.subscribe((state) => {
       if (state !== 'foreground') return;
