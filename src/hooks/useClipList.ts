@@ -2,12 +2,17 @@ import { useCallback, useState } from 'react';
 
 import type { SegmentFilter, SegmentsService } from '../services/segments/types';
 import { listClipItems } from '../utils/clipListItems';
+import { useAsyncAction } from './useAsyncAction';
 import { useSegmentsQuery } from './useSegmentsQuery';
+import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
 
 /** The rows of Clips, read from the database a page at a time. */
 export function useClipList() {
+  const { backup } = useServices();
+  // Another phone may have backed up trips since this one signed in.
+  const refresh = useAsyncAction(() => backup.importTrips());
   const [filter, setFilter] = useState<SegmentFilter>('all');
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
   const [isExpandedByTripId, setIsExpandedByTripId] = useState<Record<string, boolean>>({});
@@ -45,5 +50,5 @@ export function useClipList() {
     if (items.length === itemLimit) setItemLimit(itemLimit + PAGE_SIZE);
   }
 
-  return { filter, items, hasTrips, selectFilter, setTripExpanded, loadNextPage };
+  return { filter, items, hasTrips, refresh, selectFilter, setTripExpanded, loadNextPage };
 }

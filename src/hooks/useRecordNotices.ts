@@ -96,15 +96,16 @@ function useNoticeFactory() {
 /** Conditions that last for hours, so the driver may dismiss each until the next launch. */
 function useAdvisoryNotices(setLoopCap: RecordControls['setLoopCap']): RecordNotice[] {
   const { t } = useTranslation();
-  const { receipts, segments } = useServices();
+  const { receipts, recording, segments } = useServices();
   const { formatBytes, formatDuration } = useFormatters();
   const createNotice = useNoticeFactory();
   const usage = useSelector(() => ({ ...segments.usage$.get() }));
   const isClockAhead = useSelector(() => receipts.isClockAhead$.get());
+  const isStorageFull = useSelector(() => recording.stopReason$.get() === 'storage_full');
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
 
   const notices: RecordNotice[] = [];
-  if (usage.isDeviceStorageLow) notices.push(createNotice('storageLow'));
+  if (usage.isDeviceStorageLow && !isStorageFull) notices.push(createNotice('storageLow'));
   if (usage.isProtectedOverHalfCap) {
     const capMB = usage.suggestedCapMB;
     notices.push({

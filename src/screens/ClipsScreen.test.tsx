@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
-import { createTestServices } from '../../dev/fakes/createTestServices';
+import { createTestServices, TEST_CREDENTIALS } from '../../dev/fakes/createTestServices';
 import { recordTrip, startTrip } from '../../dev/fakes/recordTrip';
 import { pressControl } from '../../dev/testing/interactions';
 import { advanceTime, renderScreen } from '../../dev/testing/renderScreen';
@@ -99,6 +100,20 @@ describe('list', () => {
     expect(getRow('08:00:00').getByText('Intact')).toBeOnTheScreen();
     expect(getRow('08:00:30').getByText('Modified')).toBeOnTheScreen();
     expect(getRow('08:01:00').getByText('Missing')).toBeOnTheScreen();
+  });
+
+  it('adds a trip that another phone has backed up when pulled to refresh', async () => {
+    const { services } = await renderClips();
+    const otherPhone = await createTestServices({ api: services.api, isSignedIn: false });
+    await otherPhone.auth.signIn(TEST_CREDENTIALS);
+    await recordTrip(otherPhone, 15_000);
+    await otherPhone.platform.clock.advanceTime(60_000);
+    otherPhone.dispose();
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime(services, 1000);
+
+    expect(screen.getAllByRole('button', { name: /^Actions for the trip/ })).toHaveLength(2);
   });
 
   it('opens Playback at the tapped clip', async () => {

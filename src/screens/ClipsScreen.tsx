@@ -14,8 +14,10 @@ const FILTERS = ['all', 'protected', 'notUploaded'] as const;
 
 export function ClipsScreen() {
   const { t } = useTranslation();
-  const { filter, items, hasTrips, selectFilter, setTripExpanded, loadNextPage } = useClipList();
+  const { filter, items, hasTrips, refresh, selectFilter, setTripExpanded, loadNextPage } =
+    useClipList();
   const menu = useClipMenu();
+  const failure = menu.errorMessage ? menu : refresh;
 
   const header = (
     <>
@@ -28,8 +30,8 @@ export function ClipsScreen() {
             value={filter}
             onChange={selectFilter}
           />
-          {menu.errorMessage && (
-            <Banner tone="error" message={menu.errorMessage} onDismiss={menu.clearError} />
+          {failure.errorMessage && (
+            <Banner tone="error" message={failure.errorMessage} onDismiss={failure.clearError} />
           )}
         </View>
       )}
@@ -48,6 +50,8 @@ export function ClipsScreen() {
           <ClipList
             key={filter}
             items={items}
+            isRefreshing={refresh.isBusy}
+            onRefresh={refresh.run}
             onSetTripExpanded={setTripExpanded}
             onOpenMenu={menu.openMenu}
             onUploadNow={menu.openUploadDialog}

@@ -13,6 +13,8 @@ const MIN_REGULAR_WIDTH = 380;
 
 interface ClipListProps {
   items: ClipListItem[];
+  isRefreshing: boolean;
+  onRefresh: () => void;
   onSetTripExpanded: (tripId: string, isExpanded: boolean) => void;
   onOpenMenu: (target: ClipTarget) => void;
   onUploadNow: (segmentIds: string[]) => void;
@@ -21,6 +23,8 @@ interface ClipListProps {
 
 export function ClipList({
   items,
+  isRefreshing,
+  onRefresh,
   onSetTripExpanded,
   onOpenMenu,
   onUploadNow,
@@ -65,6 +69,8 @@ export function ClipList({
       getItemType={(item) => item.type}
       // Holding the scroll position would hide a new trip above the top of the list.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
     />

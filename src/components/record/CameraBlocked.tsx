@@ -42,5 +42,5 @@ export function CameraBlocked({ controls }: CameraBlockedProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingTop: spacing.ms },
+  header: { position: 'absolute', top: spacing.ms, right: spacing.md, zIndex: 1 },
 });

@@ -19,6 +19,7 @@ export function LoopPill() {
     const label = t('record.sealedCount', { count });
     return <StatusPill icon="shield-checkmark" iconColor="success" label={label} />;
   }
+  if (loopMinutes === 0) return null;
   // A narrow pill wraps before the duration, not inside it.
   const duration = formatDuration(loopMinutes * 60_000).replaceAll(' ', '\u00a0');
   return <StatusPill icon="repeat" label={t('record.loopKeeps', { duration })} />;

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  telemetry: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  telemetry: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.ms },
   loop: { flexShrink: 1, flexDirection: 'row', marginBottom: spacing.xs + 2 },
   compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   captureRow: { marginTop: spacing.sm },

@@ -11,5 +11,5 @@ interface RecordingTimerProps {
 export function RecordingTimer({ startElapsedMs }: RecordingTimerProps) {
   const { t } = useTranslation();
   const { formatTimer } = useFormatters();
-  return t('record.status.recording', { elapsed: formatTimer(useElapsedMs(startElapsedMs, 250)) });
+  return t('record.status.recording', { elapsed: formatTimer(useElapsedMs(startElapsedMs, 1000)) });
 }

@@ -12,12 +12,12 @@ export const record: Translation<typeof source> = {
   gps: {
     good: 'GPS ±{{accuracy}}',
     weak: 'GPS débil',
-    searching: 'Buscando GPS…',
+    searching: 'Buscando GPS',
     none: 'Sin GPS',
     allow: 'Sin GPS. Permitir la ubicación',
   },
   freeStorage: '{{size}} libres',
-  loopKeeps: 'Bucle de {{duration}}',
+  loopKeeps: 'Bucle: {{duration}}',
   sealedCount_one: '{{count}} clip sellado',
   sealedCount_other: '{{count}} clips sellados',
   speedUnknown: 'Velocidad desconocida',
@@ -46,7 +46,7 @@ export const record: Translation<typeof source> = {
     title: 'Pantalla atenuada',
   },
   cameraDenied: {
-    title: 'El acceso a la cámara está desactivado',
+    title: 'Sin acceso a la cámara',
     body: 'Roadseal necesita la cámara para grabar tu trayecto. Tus clips guardados siguen aquí.',
   },
   microphoneDenied: {

@@ -31,7 +31,7 @@ export const clips: Translation<typeof source> = {
     intact: '改ざんなし',
     modified: '改変あり',
     missing: '欠落',
-    pruned: '上書き済み',
+    pruned: '整理済み',
     deleted: '削除済み',
   },
   backupOnly: 'バックアップのみ',
