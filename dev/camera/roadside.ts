@@ -2,7 +2,7 @@ import { getNoise } from '../drive/noise';
 import { drawGlow, fillEllipse, tracePolygon } from './canvas';
 import type { Frame, SceneObject } from './frame';
 import { LIT_WINDOW_COLOR } from './palettes';
-import { NEAR_DISTANCE_M, VIEW_DISTANCE_M } from './Perspective';
+import { NEAR_DISTANCE_M, VIEW_DISTANCE_M, type ScreenPoint } from './Perspective';
 
 const PLOT_LENGTH_M = 20;
 const BUILDING = { setbackM: 21, widthM: 14, lengthM: 15, floorHeightM: 3.2 };
@@ -64,11 +64,12 @@ function drawTree(frame: Frame, aheadM: number, side: number, seed: number): voi
   context.fillRect(base.x - unit * 0.14, base.y - unit * 3, unit * 0.28, unit * 3);
   palette.foliage.forEach((color, layer) => {
     context.fillStyle = color;
-    const count = layer === 0 ? 9 : 6;
+    // A distant crown needs no outline.
+    const count = unit < 3 ? 0 : 9 - layer * 3;
     const spread = unit * (layer === 0 ? 1.25 : 0.75);
     const centerX = base.x - layer * unit * 0.3;
     const centerY = base.y - unit * (4.3 + layer * 0.4);
-    fillEllipse(context, centerX, centerY, spread);
+    fillEllipse(context, centerX, centerY, spread * 1.6);
     for (let index = 0; index < count; index++) {
       const angle = (index / count) * 2 * Math.PI + seed;
       const x = centerX + Math.cos(angle) * spread;
@@ -94,7 +95,7 @@ function drawBuilding(frame: Frame, aheadM: number, side: number, seed: number):
 function drawFacade(
   { context, palette }: Frame,
   { seed, floorCount, isShaded }: { seed: number; floorCount: number; isShaded: boolean },
-  projectPoint: (fraction: number, upM: number) => { x: number; y: number },
+  projectPoint: (fraction: number, upM: number) => ScreenPoint,
 ): void {
   const traceRectangle = (from: number, to: number, bottomM: number, topM: number) =>
     tracePolygon(context, [
@@ -114,6 +115,8 @@ function drawFacade(
     context.fill();
   }
 
+  // Distant windows would only flicker, and there are many to draw.
+  if (projectPoint(0, 0).scale < 2.5) return;
   const columnCount = 5;
   for (let index = 0; index < floorCount * columnCount; index++) {
     const isLit = getNoise(index, seed + Number(isShaded)) < palette.litWindowShare;

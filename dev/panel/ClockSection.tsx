@@ -11,10 +11,6 @@ export function ClockSection({ phone }: { phone: Phone }) {
   return (
     <Section title="Clock">
       <ControlChoice phone={phone} name="clockSpeed" />
-      <Row label="Skip">
-        <ActionButton label="30 s" action={() => clock.advanceTime(30_000)} />
-        <ActionButton label="2 min" action={() => clock.advanceTime(120_000)} />
-      </Row>
       <Row label={dayjs(phone.wallClockMs).format('HH:mm:ss')}>
         <ActionButton
           label="Reset"

@@ -136,7 +136,7 @@ export class RecordingSession {
   private async captureFrame(segment: OpenSegment, frameIndex: number): Promise<void> {
     if (segment !== this.segment) return;
     const { writer, startElapsedMs } = segment;
-    const { isStalled, recorder } = this.hardware.controls.getState();
+    const { clockSpeed, isStalled, recorder } = this.hardware.controls.getState();
     const frameTimeMs = writer.getFrameTimeMs(frameIndex);
 
     if (!isStalled && frameTimeMs >= this.options.segmentDurationMs) {
@@ -145,9 +145,10 @@ export class RecordingSession {
       if (recorder === 'android') return this.openSegment(endElapsedMs);
       return this.scheduleStep(() => this.openSegment(), endElapsedMs + IOS_GAP_MS);
     }
-    if (!isStalled || frameIndex === 0) await writer.writeFrame(this.source, frameIndex);
-    const nextElapsedMs = startElapsedMs + writer.getFrameTimeMs(frameIndex + 1);
-    this.scheduleStep(() => this.captureFrame(segment, frameIndex + 1), nextElapsedMs);
+    const nextIndex = writer.getNextFrameIndex(frameIndex, clockSpeed);
+    if (!isStalled || frameIndex === 0) await writer.writeFrame(this.source, frameIndex, nextIndex);
+    const nextElapsedMs = startElapsedMs + writer.getFrameTimeMs(nextIndex);
+    this.scheduleStep(() => this.captureFrame(segment, nextIndex), nextElapsedMs);
   }
 
   private async closeSegment(): Promise<void> {

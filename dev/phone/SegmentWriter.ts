@@ -62,11 +62,21 @@ export class SegmentWriter {
     return Math.round((frameIndex * 1000) / this.controls.frameRate);
   }
 
-  async writeFrame(source: FrameSource, frameIndex: number): Promise<void> {
+  /** A fast clock skips frames, down to two a second, so that the encoder keeps up with it. */
+  getNextFrameIndex(frameIndex: number, clockSpeed: number): number {
+    const { frameRate } = this.controls;
+    const step = Math.max(1, Math.min(clockSpeed, Math.floor(frameRate / 2)));
+    // Landing on every whole second keeps segment boundaries exact.
+    const nextSecondIndex = (Math.floor(frameIndex / frameRate) + 1) * frameRate;
+    return Math.min(frameIndex + step, nextSecondIndex);
+  }
+
+  /** Writes one picture that lasts from `frameIndex` until `nextFrameIndex`. */
+  async writeFrame(source: FrameSource, frameIndex: number, nextFrameIndex: number): Promise<void> {
     const { frameRate } = this.controls;
     await source.drawFrame(this.context);
-    await this.videoSource.add(frameIndex / frameRate, 1 / frameRate);
-    this.durationMs = this.getFrameTimeMs(frameIndex + 1);
+    await this.videoSource.add(frameIndex / frameRate, (nextFrameIndex - frameIndex) / frameRate);
+    this.durationMs = this.getFrameTimeMs(nextFrameIndex);
   }
 
   async close(): Promise<void> {

@@ -5,9 +5,9 @@ import type { Unsubscribe } from '../../src/types/domain';
 
 /**
  * A receipt is `valid` from 10 minutes after a segment's end back to 2 minutes before it. Starting
- * this far in the past leaves about 10 minutes of fast-forward inside that range.
+ * this far in the past leaves 8 minutes of fast-forward, or 4 of pause, inside that range.
  */
-export const INITIAL_CLOCK_OFFSET_MS = -8 * 60_000;
+export const INITIAL_CLOCK_OFFSET_MS = -6 * 60_000;
 
 const TICK_INTERVAL_MS = 10;
 /** Bounds one fast step, so that a machine that cannot keep up falls behind instead of freezing. */
