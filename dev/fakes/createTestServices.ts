@@ -12,7 +12,7 @@ export interface TestServices extends Services {
   process: FakeProcess;
 }
 
-export interface TestServicesOptions {
+interface TestServicesOptions {
   /** Pass the `platform` and `api` of disposed services to relaunch the app on the same phone. */
   platform?: TestPlatform;
   api?: FakeApi;

@@ -2,7 +2,7 @@ import type { Segment } from '../../src/database/schema';
 import type { LocalServices } from '../../src/services/types';
 import type { TestPlatform } from './createTestPlatform';
 
-export interface RecordingFixture extends Pick<LocalServices, 'recording' | 'segments'> {
+interface RecordingFixture extends Pick<LocalServices, 'recording' | 'segments'> {
   platform: TestPlatform;
 }
 

@@ -13,7 +13,7 @@ import { createSettingsService } from './settings/createSettingsService';
 import type { AccountBridge, LocalServices } from './types';
 import { createVerificationService } from './verification/createVerificationService';
 
-export interface LocalRuntime {
+interface LocalRuntime {
   services: LocalServices;
   bridge: AccountBridge;
   /** Migrates, loads settings and permissions, and finishes what a crash left. */

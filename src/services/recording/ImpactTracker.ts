@@ -9,7 +9,7 @@ const MERGE_WINDOW_MS = 3000;
 const MAX_EVENT_SEGMENT_COUNT = 50;
 
 /** An acceleration above the threshold, with the previous, current and next segment. */
-export interface ImpactSample {
+interface ImpactSample {
   timeMs: number;
   peakG: number;
   range: SegmentRange;

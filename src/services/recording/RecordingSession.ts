@@ -24,7 +24,7 @@ const STALL_TIMEOUT_MS = 8000;
 /** The recorder's own limit is a backstop, below the one that is checked after pruning. */
 const RECORDER_MIN_FREE_BYTES = MIN_FREE_BYTES / 2;
 
-export interface SessionDependencies {
+interface SessionDependencies {
   platform: Platform;
   library: SegmentLibrary;
   sealer: Sealer;

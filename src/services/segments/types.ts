@@ -4,7 +4,7 @@ import type { ImpactEvent, Segment, Trip, UserTotals } from '../../database/sche
 import type { GpsSample } from '../../evidence';
 import type { OperationOptions, Unsubscribe } from '../../types/domain';
 
-export type { ImpactEvent, Segment, Trip, UploadState } from '../../database/schema';
+export type { Segment, Trip, UploadState } from '../../database/schema';
 
 /** `notUploaded` means a local file without a completed upload. */
 export type SegmentFilter = 'all' | 'protected' | 'notUploaded';
