@@ -25,7 +25,6 @@ import { createNotifier } from './system/notifier';
 import { permissionGateway } from './system/permissionGateway';
 import { shareSheet } from './system/shareSheet';
 import { wakeLock } from './system/wakeLock';
-import { VideoPlayer } from './VideoPlayer';
 
 /** Call once a process: it subscribes to the OS and opens the database. */
 export function createDevice(settings: BuildSettings) {
@@ -37,7 +36,7 @@ export function createDevice(settings: BuildSettings) {
     // Android records with its own clock, and keeps running in the background.
     suspension: isIos ? appState : null,
   });
-  const { recorder, CameraPreview, CameraHost, runRecordingTask } = isIos
+  const { recorder, CameraPreview, VideoPlayer, CameraHost, runRecordingTask } = isIos
     ? createIosCamera(clock, appState)
     : createAndroidCamera(clock);
   if (isIos) excludeDocumentsFromBackup();

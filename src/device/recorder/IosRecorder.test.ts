@@ -11,6 +11,7 @@ const STARTUP_MS = 200;
 async function startRecorder(options = {}) {
   const clock = new ManualClock();
   const appState = new FakeMonitor('foreground');
+  const isPlayerOpen = new FakeMonitor(false);
   const location = new FakeEventSource();
   const accelerometer = new FakeEventSource();
   const durations = new Map();
@@ -42,6 +43,7 @@ async function startRecorder(options = {}) {
     clock,
     appState,
     camera,
+    isPlayerOpen,
     location,
     setCameraRequest: (request) => (phone.request = request),
     captures: {
@@ -68,7 +70,7 @@ async function startRecorder(options = {}) {
   });
   const getValues = (type, field) =>
     events.filter((event) => event.type === type).map((event) => event[field]);
-  const sources = { appState, camera, location, accelerometer };
+  const sources = { appState, camera, isPlayerOpen, location, accelerometer };
   return { recorder, clock, phone, view, durations, events, getValues, finishMovie, ...sources };
 }
 
@@ -167,6 +169,27 @@ describe('IosRecorder', () => {
       false,
       true,
     ]);
+  });
+
+  it('records muted while a player is open and takes the microphone back after it', async () => {
+    const { clock, isPlayerOpen, getValues } = await startRecorder({ isAudioEnabled: true });
+    await clock.advanceTime(11_000);
+    isPlayerOpen.setValue(true);
+    await clock.advanceTime(40_000);
+    isPlayerOpen.setValue(false);
+    await clock.advanceTime(60_000);
+
+    expect(getValues('segmentClosed', 'hasAudio')).toEqual([true, false, false, true]);
+    expect(getValues('segmentStarted', 'elapsedMs')[1]).toBe(12_000);
+  });
+
+  it('does not interrupt a recording without audio for a player', async () => {
+    const { clock, isPlayerOpen, getValues } = await startRecorder();
+    await clock.advanceTime(11_000);
+    isPlayerOpen.setValue(true);
+    await clock.advanceTime(5000);
+
+    expect(getValues('segmentStarted', 'elapsedMs')).toEqual([1000]);
   });
 
   it('leaves no segment for a recording that the camera refuses', async () => {

@@ -42,11 +42,12 @@ export class IosRecording {
 
   /** Records until stopped, and resolves to the `stopped` event. Never rejects. */
   async run(): Promise<RecorderEvent> {
-    const { appState, camera, setCameraRequest } = this.dependencies;
+    const { appState, camera, isPlayerOpen, setCameraRequest } = this.dependencies;
     const subscriptions = [camera.subscribe(() => this.capture?.abort())];
     try {
       subscriptions.push(
         appState.subscribe((state) => state === 'background' && this.leaveForeground()),
+        isPlayerOpen.subscribe(() => this.mustReleaseMicrophone() && this.capture?.abort()),
         watchSensors(this.dependencies, this.options.isLocationEnabled, this.emitEvent),
       );
       return { type: 'stopped', reason: await this.recordFiles() };
@@ -76,6 +77,10 @@ export class IosRecording {
     for (;;) {
       if ((await files.getFreeBytes()) < this.options.minFreeBytes) return 'storage_full';
       if (this.isStopRequested) return 'requested';
+      if (this.mustReleaseMicrophone()) {
+        await this.configureCamera(true);
+        continue;
+      }
 
       const camera = this.getUsableCamera();
       if (camera) {
@@ -93,10 +98,10 @@ export class IosRecording {
 
   private async recordFile(camera: MovieCamera): Promise<void> {
     const { clock, captures } = this.dependencies;
-    const { outputDirectory, segmentDurationMs, isAudioEnabled } = this.options;
+    const { outputDirectory, segmentDurationMs } = this.options;
     const fileIndex = this.nextFileIndex;
     const path = `${outputDirectory}/${getSegmentFileName(fileIndex, 'mov')}`;
-    const hasAudio = isAudioEnabled && !this.status.isMicrophoneSilenced;
+    const hasAudio = this.hasMicrophone();
     const capture = new AbortController();
     this.capture = capture;
 
@@ -125,10 +130,10 @@ export class IosRecording {
     else captures.discardCapture();
 
     if (capture.signal.aborted) {
-      await this.waitForCamera();
+      if (!this.mustReleaseMicrophone()) await this.waitForCamera();
     } else if (isEarly || failure) {
       await this.handleInterruption(hasAudio);
-    } else if (isAudioEnabled && !hasAudio && clock.getElapsedMs() >= this.microphoneRetryAtMs) {
+    } else if (this.canRetryMicrophone()) {
       await this.configureCamera(false);
     }
   }
@@ -167,6 +172,20 @@ export class IosRecording {
 
   private async waitForCamera(): Promise<void> {
     if (!this.isStopRequested) await waitForDelay(this.dependencies.clock, SETTLE_DELAY_MS);
+  }
+
+  private hasMicrophone(): boolean {
+    return this.options.isAudioEnabled && !this.status.isMicrophoneSilenced;
+  }
+
+  private mustReleaseMicrophone(): boolean {
+    return this.hasMicrophone() && this.dependencies.isPlayerOpen.getValue();
+  }
+
+  private canRetryMicrophone(): boolean {
+    const { clock, isPlayerOpen } = this.dependencies;
+    const isDue = clock.getElapsedMs() >= this.microphoneRetryAtMs;
+    return this.status.isMicrophoneSilenced && isDue && !isPlayerOpen.getValue();
   }
 
   private getUsableCamera(): MovieCamera | null {

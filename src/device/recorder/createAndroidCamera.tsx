@@ -6,6 +6,7 @@ import { requireRecorderPreview, requireSegmentRecorder } from '../../../modules
 import type { Clock } from '../../services/platform';
 import type { CameraPreviewProps } from '../../types/deviceViews';
 import { fileStore } from '../storage/fileStore';
+import { VideoPlayer } from '../VideoPlayer';
 import { AndroidRecorder } from './AndroidRecorder';
 import { getCameraViewProps } from './cameraViewProps';
 import type { DeviceCamera } from './types';
@@ -27,6 +28,7 @@ export function createAndroidCamera(clock: Clock): DeviceCamera {
   return {
     recorder,
     CameraPreview,
+    VideoPlayer,
     CameraHost: null,
     runRecordingTask: () => recorder.waitForRelease(),
   };

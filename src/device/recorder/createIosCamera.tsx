@@ -1,14 +1,15 @@
-import { observable } from '@legendapp/state';
+import { observable, type Observable } from '@legendapp/state';
 import { useSelector } from '@legendapp/state/react';
 import { CameraView } from 'expo-camera';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AppStateMonitor, Clock } from '../../services/platform';
-import type { CameraPreviewProps } from '../../types/deviceViews';
+import type { CameraPreviewProps, VideoPlayerProps } from '../../types/deviceViews';
 import { createMonitor } from '../eventSource';
 import { fileStore } from '../storage/fileStore';
 import { locationWatcher } from '../system/locationWatcher';
+import { VideoPlayer } from '../VideoPlayer';
 import { getCameraViewProps } from './cameraViewProps';
 import { createCaptureStore } from './captureStore';
 import type { CameraRequest, MovieCamera } from './iosTypes';
@@ -20,11 +21,15 @@ import type { DeviceCamera } from './types';
 export function createIosCamera(clock: Clock, appState: AppStateMonitor): DeviceCamera {
   const request$ = observable<CameraRequest | null>(null);
   const previewCount$ = observable(0);
+  const playerCount$ = observable(0);
+  const isPlayerOpen = createMonitor(false);
+  playerCount$.onChange(({ value }) => isPlayerOpen.setValue(value > 0));
   const readyCamera = createMonitor<MovieCamera | null>(null);
   const recorder = new IosRecorder({
     clock,
     appState,
     camera: readyCamera,
+    isPlayerOpen,
     setCameraRequest: (request) => request$.set(request),
     captures: createCaptureStore(),
     files: fileStore,
@@ -67,10 +72,7 @@ export function createIosCamera(clock: Clock, appState: AppStateMonitor): Device
   }
 
   function CameraPreview(props: CameraPreviewProps) {
-    useLayoutEffect(() => {
-      previewCount$.set((count) => count + 1);
-      return () => void previewCount$.set((count) => count - 1);
-    }, []);
+    useMountCount(previewCount$);
     return <SharedCamera {...props} />;
   }
 
@@ -80,7 +82,21 @@ export function createIosCamera(clock: Clock, appState: AppStateMonitor): Device
     return camera ? <SharedCamera camera={camera} isVisible style={styles.hidden} /> : null;
   }
 
-  return { recorder, CameraPreview, CameraHost, runRecordingTask: null };
+  /** expo-video switches the audio session to playback, so the camera must be muted first. */
+  function GatedPlayer(props: VideoPlayerProps) {
+    useMountCount(playerCount$);
+    const isMicrophoneInUse = useSelector(() => request$.get()?.isMuted === false);
+    return isMicrophoneInUse ? null : <VideoPlayer {...props} />;
+  }
+
+  return { recorder, CameraPreview, VideoPlayer: GatedPlayer, CameraHost, runRecordingTask: null };
+}
+
+function useMountCount(count$: Observable<number>): void {
+  useLayoutEffect(() => {
+    count$.set((count) => count + 1);
+    return () => void count$.set((count) => count - 1);
+  }, [count$]);
 }
 
 const styles = StyleSheet.create({

@@ -41,6 +41,8 @@ export interface IosRecorderDependencies {
   appState: AppStateMonitor;
   /** Null while no camera view is ready. */
   camera: Monitor<MovieCamera | null>;
+  /** True while a video player needs the audio session, which it cannot share with the camera. */
+  isPlayerOpen: Monitor<boolean>;
   setCameraRequest(request: CameraRequest | null): void;
   captures: CaptureStore;
   files: Pick<FileStore, 'getFreeBytes'>;
