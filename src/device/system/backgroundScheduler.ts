@@ -1,5 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import type { BackgroundScheduler } from '../../services/platform';
 import { reportError } from '../../services/reportError';
@@ -14,6 +15,12 @@ const runner = createTaskRunner();
 TaskManager.defineTask(TASK_NAME, async () => {
   const controller = new AbortController();
   const expiration = BackgroundTask.addExpirationListener(() => controller.abort());
+  // When a task that launched the process ends while no activity exists, Expo destroys the
+  // JavaScript runtime, and with it a recording. So the task must end while the app is open.
+  const activation = AppState.addEventListener('change', (status) => {
+    if (status === 'active') controller.abort();
+  });
+  if (AppState.currentState === 'active') controller.abort();
   try {
     await runner.runTask(controller);
     return BackgroundTask.BackgroundTaskResult.Success;
@@ -22,6 +29,7 @@ TaskManager.defineTask(TASK_NAME, async () => {
     return BackgroundTask.BackgroundTaskResult.Failed;
   } finally {
     expiration.remove();
+    activation.remove();
   }
 });
 
