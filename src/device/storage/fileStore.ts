@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+import { requireSegmentRecorder } from '../../../modules/segment-recorder';
 import type { FileStore } from '../../services/platform';
 import { reportError } from '../../services/reportError';
 
@@ -78,5 +80,9 @@ export const fileStore: FileStore = {
     if (entry.exists) entry.delete();
   },
 
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  // On Android `availableDiskSpace` includes the blocks that only the system may write.
+  getFreeBytes: async () =>
+    Platform.OS === 'android'
+      ? requireSegmentRecorder().getUsableBytes(Paths.document.uri)
+      : Paths.availableDiskSpace,
 };
