@@ -57,7 +57,7 @@ export default defineConfig(
     '**/dist/',
     '**/.expo/',
     '**/*.gen.ts',
-    '{.data,.tools,android,ios,screenshots,test-results,playwright-report}/',
+    '{.data,android,ios,screenshots,test-results,playwright-report}/',
   ]),
   expoConfig,
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },

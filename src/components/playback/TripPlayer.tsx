@@ -7,10 +7,10 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePlayback } from '../../hooks/usePlayback';
 import type { Segment } from '../../services/segments/types';
 import { radii, spacing } from '../../theme';
-import { getChainStatus } from '../../utils/segmentStatus';
+import { getChainStatus, isBackupOnly } from '../../utils/segmentStatus';
 import { ChainStatusChip } from '../clips/ChainStatusChip';
 import { RestoreDialog } from '../clips/RestoreDialog';
-import { Screen, StackHeader } from '../ui';
+import { Chip, Screen, StackHeader } from '../ui';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PlaybackActions } from './PlaybackActions';
@@ -33,6 +33,7 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isRestoring, setIsRestoring] = useState(false);
   const { segment, segments } = playback;
+  const status = getChainStatus(segment);
 
   function openRestoreDialog() {
     playback.pause();
@@ -48,7 +49,13 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
         total: segments.length,
         camera: t(`playback.camera.${segment.camera}`),
       })}
-      accessory={<ChainStatusChip status={getChainStatus(segment)} />}
+      accessory={
+        status === 'pruned' && isBackupOnly(segment) ? (
+          <Chip tone="primary" label={t('clips.backupOnly')} />
+        ) : (
+          <ChainStatusChip status={status} />
+        )
+      }
     />
   );
   const inlineStageStyle = isLandscape ? styles.landscapeStage : styles.portraitStage;
