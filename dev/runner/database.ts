@@ -74,7 +74,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   };
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;
