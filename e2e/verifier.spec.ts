@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createEvidence, rebuildChain, signChain } from '../testdata/createEvidence';
 import { getVector, vectors } from '../testdata/vectors';
-import { getBundleContents, writeArchive } from '../testdata/writeBundle';
+import { getBundleContents, writeArchive, writeDirectory } from '../testdata/writeBundle';
 import { listSeriousViolations } from './support/accessibility';
 import { expect } from './support/fixtures';
 import { createPlayableEvidence, test } from './support/ReviewerPage';
@@ -113,6 +113,42 @@ test('a bundle that was saved, renamed and zipped again is green', async ({
   await reviewer.chooseArchive(await writeArchive(testInfo.outputPath('claim.zip'), contents, 6));
 
   await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
+});
+
+test('a dropped directory is checked', async ({ reviewer, page }, testInfo) => {
+  const contents = getBundleContents(getVector('unchanged'));
+  const directory = await writeDirectory(testInfo.outputPath('export'), contents);
+  const target = await page.getByText('Drop the ZIP').boundingBox();
+  const drag = {
+    x: target?.x ?? 0,
+    y: target?.y ?? 0,
+    data: { items: [], files: [directory], dragOperationsMask: 1 },
+  };
+  const session = await page.context().newCDPSession(page);
+
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await session.send('Input.dispatchDragEvent', { type, ...drag });
+  }
+
+  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
+});
+
+test('the report gives the sealed position and speed at a reported impact', async ({
+  reviewer,
+  page,
+}) => {
+  const evidence = getVector('unchanged');
+  evidence.manifest.impactEvents = [{ t: '2027-01-09T08:41:00.200Z', peakG: 3, segmentIds: [] }];
+
+  await reviewer.checkEvidence(evidence);
+
+  await expect(page.getByText('37.56652, 126.97797 · 48 km/h · 30 mph')).toBeVisible();
+});
+
+test('the light theme can be chosen on a dark system', async ({ reviewer: { page } }) => {
+  await page.getByRole('button', { name: 'Switch between light and dark' }).click();
+
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });
 
 test('a manifest past the segment limit is refused', async ({ reviewer, page }) => {

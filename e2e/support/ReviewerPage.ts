@@ -62,9 +62,8 @@ export class ReviewerPage {
 }
 
 /** Three playable clips with an impact. */
-export async function createPlayableEvidence(
-  video = readFileSync(join(ROOT_DIRECTORY, 'testdata/blank-30s.mp4')),
-): Promise<Evidence> {
+export async function createPlayableEvidence(): Promise<Evidence> {
+  const video = readFileSync(join(ROOT_DIRECTORY, 'testdata/blank-30s.mp4'));
   const evidence = await createEvidence(
     [1, 2, 3].map((count) => Buffer.concat([video, Buffer.alloc(count)])),
   );

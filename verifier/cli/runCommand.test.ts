@@ -188,6 +188,17 @@ describe('exits with 2 and names the cause', () => {
     expectUnreadable(await verify(path), cause);
   });
 
+  it('for a ZIP that declares more than 20,000 files', async () => {
+    const path = await createArchive(unchanged);
+    // The two entry counts of the end of central directory record.
+    await changeFile(path, (bytes) => {
+      bytes.writeUInt16LE(20_001, bytes.length - 14);
+      bytes.writeUInt16LE(20_001, bytes.length - 12);
+    });
+
+    expectUnreadable(await verify(path), 'expected at most 20000 files');
+  });
+
   it('for a small ZIP that declares gigabytes', async () => {
     const path = await createArchive(unchanged, 6);
     await declareSize(path, 'clip-0001.mp4', 2000 * MEBIBYTE);

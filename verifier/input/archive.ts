@@ -32,10 +32,12 @@ configure({ useWebWorkers: false });
 async function readFileEntries(reader: Reader<unknown>): Promise<FileEntry[]> {
   const zipReader = new ZipReader(reader, { normalizeFilename: normalizePath });
   const entries: FileEntry[] = [];
+  // The count arrives with the first entry, so that a huge directory is refused before it is parsed.
+  let entryCount = 0;
+  const onprogress = (_index: number, total: number) => void (entryCount = total);
   try {
-    for await (const entry of zipReader.getEntriesGenerator({
-      onprogress: (_, entryCount) => checkFileCount(entryCount),
-    })) {
+    for await (const entry of zipReader.getEntriesGenerator({ onprogress })) {
+      checkFileCount(entryCount);
       if (!entry.directory) entries.push(entry);
     }
   } catch (cause) {

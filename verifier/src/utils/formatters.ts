@@ -9,6 +9,8 @@ const DURATION_UNITS = [
 ];
 const SECOND = { unit: 'second', unitMs: 1000 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export type Formatters = ReturnType<typeof createFormatters>;
 
 export function createFormatters(locale: string) {
@@ -17,7 +19,9 @@ export function createFormatters(locale: string) {
   const getDurationUnit = (durationMs: number) =>
     DURATION_UNITS.find(({ unitMs }) => durationMs >= 2 * unitMs) ?? SECOND;
   const formatUnit = (value: number, unit: string, unitDisplay: 'long' | 'short') =>
-    value.toLocaleString(locale, { style: 'unit', unit, unitDisplay, maximumFractionDigits: 1 });
+    value
+      .toLocaleString(locale, { style: 'unit', unit, unitDisplay, maximumFractionDigits: 1 })
+      .replaceAll(' ', NO_BREAK_SPACE);
   const formatDate = (timeMs: number, offsetMinutes = 0) =>
     dateFormat.format(timeMs + offsetMinutes * 60_000);
   const formatDateTime = (timeMs: number, offsetMinutes: number) =>

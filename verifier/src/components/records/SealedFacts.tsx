@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPosition } from '../../../../src/telemetry';
+import {
+  findNearestSample,
+  formatPosition,
+  formatSpeed,
+  SPEED_UNIT_SYMBOLS,
+  type TelemetrySample,
+} from '../../../../src/telemetry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLastConfirmationMs, type Report } from '../../services/report';
 import { Card } from '../ui/Card';
@@ -8,6 +14,14 @@ import { FactList } from '../ui/FactList';
 
 interface Props {
   report: Report;
+}
+
+/** Both units, because the report may be printed and passed on. */
+function formatSample(sample: TelemetrySample): string {
+  const speeds = (['metric', 'imperial'] as const).map(
+    (units) => `${formatSpeed(sample.speedMps, units)} ${SPEED_UNIT_SYMBOLS[units]}`,
+  );
+  return [formatPosition(sample), ...speeds].join(' · ');
 }
 
 export function SealedFacts({ report }: Props) {
@@ -21,6 +35,10 @@ export function SealedFacts({ report }: Props) {
       {t('sealed.gap', { duration: formatDuration(gap.durationMs), number: gap.beforeIndex + 1 })}
     </p>
   ));
+  const impactLines = report.manifest.impactEvents.map((event, index) => {
+    const sample = findNearestSample(samples, Date.parse(event.t));
+    return <p key={index}>{sample ? <code>{formatSample(sample)}</code> : t('player.noGps')}</p>;
+  });
   return (
     <Card title={t(result.status === 'modified' ? 'sealed.claimedTitle' : 'sealed.title')}>
       <FactList
@@ -31,6 +49,7 @@ export function SealedFacts({ report }: Props) {
             confirmedAtMs === null ? t('none') : formatUtcTime(confirmedAtMs),
           ],
           [t('sealed.firstPosition'), firstSample && <code>{formatPosition(firstSample)}</code>],
+          [t('sealed.atImpact'), impactLines.length > 0 ? impactLines : null],
           [t('sealed.lastPosition'), lastSample && <code>{formatPosition(lastSample)}</code>],
           [t('sealed.gaps'), gapLines.length > 0 ? gapLines : t('none')],
         ]}

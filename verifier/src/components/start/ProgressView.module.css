@@ -23,7 +23,6 @@
 
 .progress progress::-webkit-progress-value {
   background: var(--primary-text);
-  transition: width 160ms;
 }
 
 .progress progress::-moz-progress-bar {

@@ -242,6 +242,7 @@ export const en = {
     recorded: 'Recorded',
     lastConfirmation: 'Last confirmation',
     firstPosition: 'First position',
+    atImpact: 'At the reported impact',
     lastPosition: 'Last position',
     gaps: 'Gaps',
     gap: '{{duration}} before clip {{number}}',

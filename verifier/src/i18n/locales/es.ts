@@ -247,6 +247,7 @@ export const es: Translation = {
     recorded: 'Grabación',
     lastConfirmation: 'Última confirmación',
     firstPosition: 'Primera posición',
+    atImpact: 'En el impacto declarado',
     lastPosition: 'Última posición',
     gaps: 'Interrupciones',
     gap: '{{duration}} antes del clip {{number}}',

@@ -238,6 +238,7 @@ export const ja: TranslationWithoutSingular = {
     recorded: '録画日時',
     lastConfirmation: '最終確認',
     firstPosition: '最初の位置',
+    atImpact: '申告された衝撃の時点',
     lastPosition: '最後の位置',
     gaps: '録画の空白',
     gap: 'クリップ {{number}} の前に {{duration}}',

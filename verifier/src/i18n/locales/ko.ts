@@ -228,6 +228,7 @@ export const ko: TranslationWithoutSingular = {
     recorded: '녹화 시각',
     lastConfirmation: '마지막 서버 확인',
     firstPosition: '첫 위치',
+    atImpact: '보고된 충격 시점',
     lastPosition: '마지막 위치',
     gaps: '녹화 공백',
     gap: '클립 {{number}} 앞 {{duration}}',
