@@ -1,4 +1,4 @@
-import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
 import { ApiError, ServiceError } from './errors';
@@ -63,7 +63,7 @@ export function createHttpClient(defaults: AxiosRequestConfig): HttpClient {
       .request<ArrayBuffer, Reply>({ ...config, method, url })
       .catch((error: unknown) => {
         // An axios error holds the token and the password, so it is not passed on as the cause.
-        const code = isCancel(error) ? 'cancelled' : 'network_unavailable';
+        const code = defaults.signal?.aborted ? 'cancelled' : 'network_unavailable';
         throw new ServiceError(code, `${method} ${url}: ${String(error)}`);
       });
     if (reply.status < 300) return reply;
@@ -88,6 +88,7 @@ export function createHttpClient(defaults: AxiosRequestConfig): HttpClient {
       const reply = await send('GET', url, config);
       const [, first, last, total] =
         CONTENT_RANGE_PATTERN.exec(String(reply.headers['content-range'])) ?? [];
+      // On Android, a dropped connection yields a truncated body instead of an error.
       const bytes = new Uint8Array(reply.data);
       const isExpectedRange =
         Number(first) === offset && Number(last) + 1 === offset + bytes.length;

@@ -19,7 +19,7 @@ export const problemSchema = z.object({
   head: z.object({ sequence: count, linkHash: z.string() }).optional(),
 });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.guid(),
   email: z.string(),
   provider: z.enum(['email', 'google']),
