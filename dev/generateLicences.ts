@@ -1,8 +1,14 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { getProjectLicenses } from 'generate-license-file';
 
+import { dependencies } from '../package.json';
+import { runCommand } from './runner/childProcess';
+import { DATA_DIRECTORY } from './runner/paths';
+
 const OUTPUT_PATH = 'assets/licences.gen.json';
+const EXPORT_DIRECTORY = join(DATA_DIRECTORY, 'licence-bundles');
 
 /** These packages license their code in LICENSE and the font that the app ships in LICENSE_FONT. */
 const FONT_PACKAGES = ['noto-sans-jp', 'noto-sans-kr', 'space-mono'].map(
@@ -16,11 +22,32 @@ function splitParagraphs(text: string): string[] {
     .filter(Boolean);
 }
 
+/**
+ * The direct dependencies, which may be native code alone, and every package in a phone bundle.
+ * The rest of the dependency tree is build tools.
+ */
+async function listShippedPackages(): Promise<Set<string>> {
+  const options = ['--platform', 'android', '--platform', 'ios', '--source-maps', '--no-bytecode'];
+  await runCommand('expo', ['export', ...options, '--output-dir', EXPORT_DIRECTORY]);
+  const names = new Set(Object.keys(dependencies));
+  const paths = await readdir(EXPORT_DIRECTORY, { recursive: true });
+  for (const path of paths.filter((name) => name.endsWith('.map'))) {
+    const sourceMap: { sources: string[] } = JSON.parse(
+      await readFile(join(EXPORT_DIRECTORY, path), 'utf8'),
+    );
+    for (const source of sourceMap.sources) {
+      const name = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1];
+      if (name) names.add(name);
+    }
+  }
+  return names;
+}
+
 async function readLicenceTexts(): Promise<Map<string, string>> {
   const licences = await getProjectLicenses('package.json', { omitVersions: true });
   const textByPackage = new Map<string, string>();
-  for (const { content, notices, dependencies } of licences) {
-    for (const name of dependencies) textByPackage.set(name, [content, ...notices].join('\n\n'));
+  for (const { content, notices, dependencies: names } of licences) {
+    for (const name of names) textByPackage.set(name, [content, ...notices].join('\n\n'));
   }
   for (const name of FONT_PACKAGES) {
     const fontLicence = await readFile(`node_modules/${name}/LICENSE_FONT`, 'utf8');
@@ -31,7 +58,9 @@ async function readLicenceTexts(): Promise<Map<string, string>> {
 
 /** Most licences differ only in their copyright line, so each distinct paragraph is stored once. */
 async function generateLicences(): Promise<void> {
+  const shippedNames = await listShippedPackages();
   const entries = [...(await readLicenceTexts())]
+    .filter(([name]) => shippedNames.has(name))
     .map(([name, text]) => ({ name, paragraphs: splitParagraphs(text) }))
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
   const paragraphs = [...new Set(entries.flatMap((entry) => entry.paragraphs))];

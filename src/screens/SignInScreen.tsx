@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandHeader } from '../components/account/BrandHeader';
-import { FormField } from '../components/account/FormField';
+import { CredentialFields } from '../components/account/CredentialFields';
 import { FormScreen } from '../components/account/FormScreen';
 import { GoogleSection } from '../components/account/GoogleSection';
 import { LegalLinks } from '../components/account/LegalLinks';
@@ -44,19 +44,7 @@ export function SignInScreen() {
     <FormScreen {...introduction}>
       {notice === 'account_deleted' && <Banner tone="success" message={t('auth.accountDeleted')} />}
       <GoogleSection isDisabled={form.isBusy} />
-      <FormField
-        {...form.getFieldProps('email')}
-        kind="email"
-        label={t('auth.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        {...form.getFieldProps('password')}
-        kind="currentPassword"
-        label={t('auth.password')}
-        onSubmitEditing={form.submit}
-      />
+      <CredentialFields form={form} passwordKind="currentPassword" />
       <TextLink
         label={t('auth.forgotPassword')}
         onPress={() => openWithEmail('/reset-password')}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../components/account/FormField';
+import { CredentialFields } from '../components/account/CredentialFields';
 import { FormScreen } from '../components/account/FormScreen';
 import { GoogleSection } from '../components/account/GoogleSection';
 import { LegalLinks } from '../components/account/LegalLinks';
@@ -23,20 +23,7 @@ export function SignUpScreen() {
   return (
     <FormScreen title={t('auth.signUp.title')} message={t('auth.signUp.message')}>
       <GoogleSection isDisabled={form.isBusy} />
-      <FormField
-        {...form.getFieldProps('email')}
-        kind="email"
-        label={t('auth.email')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        {...form.getFieldProps('password')}
-        kind="newPassword"
-        label={t('auth.password')}
-        hint={t('auth.passwordHint')}
-        onSubmitEditing={form.submit}
-      />
+      <CredentialFields form={form} passwordKind="newPassword" />
       <InlineError message={form.errorMessage} />
       <Button label={t('auth.signUp.submit')} isBusy={form.isBusy} onPress={form.submit} />
       <LegalLinks />

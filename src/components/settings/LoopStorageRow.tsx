@@ -5,7 +5,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import type { SettingsEditor } from '../../hooks/useSettings';
 import { getLoopMinutes } from '../../services/segments/loopCapacity';
-import { Dialog, ListRow, Slider, Text } from '../ui';
+import { Dialog } from '../ui';
+import { SliderRow } from './SliderRow';
 
 const BYTES_PER_MB = 1024 ** 2;
 
@@ -20,7 +21,6 @@ export function LoopStorageRow({ settings, updateSettings }: SettingsEditor) {
   const [isConfirming, setIsConfirming] = useState(false);
   const capMB = draftCapMB ?? settings.loopCapMB;
   const size = formatBytes(capMB * BYTES_PER_MB);
-  const title = t('settings.recording.loop');
 
   function discardDraft() {
     setDraftCapMB(null);
@@ -42,20 +42,13 @@ export function LoopStorageRow({ settings, updateSettings }: SettingsEditor) {
   }
 
   return (
-    <ListRow
-      icon="repeat"
-      title={title}
-      description={t('settings.recording.loopDescription', {
-        duration: formatDuration(getLoopMinutes(capMB) * 60_000),
-      })}
-      accessory={
-        <Text variant="label" isBold>
-          {size}
-        </Text>
-      }
-    >
-      <Slider
-        label={title}
+    <>
+      <SliderRow
+        icon="repeat"
+        label={t('settings.recording.loop')}
+        description={t('settings.recording.loopDescription', {
+          duration: formatDuration(getLoopMinutes(capMB) * 60_000),
+        })}
         valueText={size}
         min={0}
         max={CAP_STOPS_MB.length - 1}
@@ -81,6 +74,6 @@ export function LoopStorageRow({ settings, updateSettings }: SettingsEditor) {
         ]}
         onClose={discardDraft}
       />
-    </ListRow>
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { ModalPanel } from './ModalPanel';
+import { PanelHeading } from './PanelHeading';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,14 +39,7 @@ export function ActionSheet({ isVisible, title, message, options, onClose }: Act
   return (
     <ModalPanel label={title} position="bottom" onClose={onClose}>
       <View style={styles.header}>
-        <Text role="heading" variant="subheading">
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="label" color="secondaryText">
-            {message}
-          </Text>
-        )}
+        <PanelHeading title={title} message={message} />
       </View>
       <Divider />
       {options.map((option) => {
@@ -89,7 +83,7 @@ export function ActionSheet({ isVisible, title, message, options, onClose }: Act
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.md, gap: 2 },
+  header: { padding: spacing.md },
   option: {
     minHeight: 52,
     flexDirection: 'row',

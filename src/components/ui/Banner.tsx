@@ -51,7 +51,7 @@ export function Banner({
           )}
           {message !== undefined && <Text variant="label">{message}</Text>}
         </View>
-        {action && <Button size="small" variant="secondary" style={styles.action} {...action} />}
+        {action && <Button size="small" variant="inset" style={styles.action} {...action} />}
       </View>
       {onDismiss && (
         <IconButton

@@ -7,12 +7,14 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'ghost' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'inset' | 'ghost' | 'destructive';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
   primary: { fill: 'primary', content: 'onPrimary' },
   secondary: { fill: 'surfaceRaised', content: 'text' },
   tinted: { fill: 'primaryTint', content: 'primaryText' },
+  /** For a tinted surface, on which `secondary` would not stand out. */
+  inset: { fill: 'background', content: 'text' },
   ghost: { content: 'primaryText' },
   destructive: { fill: 'destructive', content: 'onPrimary' },
 };

@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { InlineError } from './InlineError';
 import { ModalPanel } from './ModalPanel';
-import { Text } from './Text';
+import { PanelHeading } from './PanelHeading';
 
 interface DialogProps {
   isVisible: boolean;
@@ -45,19 +45,10 @@ export function Dialog({
     <ModalPanel label={title} position="center" onClose={() => !isBusy && onClose()}>
       <View style={styles.content}>
         {icon && <IconTile icon={icon} tone={tone} size="medium" />}
-        <View style={styles.group}>
-          <Text role="heading" variant="subheading">
-            {title}
-          </Text>
-          {message !== undefined && (
-            <Text variant="label" color="secondaryText">
-              {message}
-            </Text>
-          )}
-        </View>
+        <PanelHeading title={title} message={message} />
         {children}
         <InlineError message={errorMessage} />
-        <View style={styles.group}>
+        <View style={styles.buttons}>
           {actions.map((action) => (
             <Button key={action.label} isDisabled={isBusy && !action.isBusy} {...action} />
           ))}
@@ -77,5 +68,5 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg, gap: spacing.md },
-  group: { gap: spacing.sm },
+  buttons: { gap: spacing.sm },
 });

@@ -25,12 +25,14 @@ export function ProgressBar({ label, fraction, color = 'indicator' }: ProgressBa
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors.neutralTint }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      {fraction > 0 && (
+        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { alignSelf: 'stretch', height: 6, borderRadius: radii.full, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: radii.full },
+  fill: { minWidth: 6, height: '100%', borderRadius: radii.full },
 });
