@@ -54,14 +54,11 @@ func TestUploadRacingAccountDeletionLeavesNoBlob(t *testing.T) {
 	for _, point := range []pausePoint{beforeWrite, afterWrite} {
 		driver := server.signUp(driverEmail)
 		video := apiclient.NewVideo(smallVideoBytes)
-		pause := server.blobs.pauseNextPut(point)
-		pendingWrite := driver.sendInBackground(formatBlockRoute(driver.createUpload(video).ID, 0), video.Content)
-		<-pause.reached
+		finishWrite := server.startPausedWrite(point, driver, driver.createUpload(video).ID, 0, video.Content)
 
 		driver.deleteAccount().requireStatus(204)
-		close(pause.resumed)
 
-		(<-pendingWrite).requireProblem(404, "not_found")
+		finishWrite().requireProblem(404, "not_found")
 		assert.Empty(t, server.listBlobKeys())
 	}
 }

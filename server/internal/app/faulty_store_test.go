@@ -6,7 +6,6 @@ import (
 	"io"
 	"sync/atomic"
 	"syscall"
-	"testing/iotest"
 
 	"roadseal/server/internal/blob"
 )
@@ -46,14 +45,30 @@ func (p *putPause) waitAt(point pausePoint) {
 	}
 }
 
-func (s *faultyStore) Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error {
+func (s *faultyStore) Put(ctx context.Context, key string, content io.WriterTo, sizeBytes int64) error {
 	if s.isFull.Load() {
-		content = io.MultiReader(io.LimitReader(content, sizeBytes/2), iotest.ErrReader(syscall.ENOSPC))
+		content = fullDiskContent{content: content}
 	}
 	pause := s.nextPause.Swap(nil)
 	pause.waitAt(beforeWrite)
 	defer pause.waitAt(afterWrite)
 	return s.Store.Put(ctx, key, content, sizeBytes)
+}
+
+// fullDiskContent makes the first write to the store succeed only in part.
+type fullDiskContent struct {
+	content     io.WriterTo
+	destination io.Writer
+}
+
+func (c fullDiskContent) WriteTo(destination io.Writer) (int64, error) {
+	c.destination = destination
+	return c.content.WriteTo(c)
+}
+
+func (c fullDiskContent) Write(chunk []byte) (int, error) {
+	byteCount, err := c.destination.Write(chunk[:len(chunk)/2])
+	return byteCount, errors.Join(err, syscall.ENOSPC)
 }
 
 var errStoreUnavailable = errors.New("store unavailable")

@@ -75,14 +75,11 @@ func TestBlockRacingSegmentDeletionLeavesNoBlob(t *testing.T) {
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
 	video := apiclient.NewVideo(smallVideoBytes)
-	pause := server.blobs.pauseNextPut(afterWrite)
-	pendingWrite := driver.sendInBackground(formatBlockRoute(driver.createUpload(video).ID, 0), video.Content)
-	<-pause.reached
+	finishWrite := server.startPausedWrite(afterWrite, driver, driver.createUpload(video).ID, 0, video.Content)
 
 	driver.deleteVideo(video.SegmentID).requireStatus(204)
-	close(pause.resumed)
 
-	(<-pendingWrite).requireProblem(410, "segment_deleted")
+	finishWrite().requireProblem(410, "segment_deleted")
 	assert.Empty(t, server.listBlobKeys())
 }
 

@@ -18,20 +18,36 @@ import (
 	"roadseal/server/internal/upload"
 )
 
+// startPausedWrite returns when the write has reached the point. The returned function resumes it.
+func (d *deployment) startPausedWrite(point pausePoint, driver client, uploadID string, blockIndex int, content []byte) func() response {
+	pause := d.blobs.pauseNextPut(point)
+	result := driver.sendInBackground(formatBlockRoute(uploadID, blockIndex), content)
+	<-pause.reached
+	return func() response {
+		close(pause.resumed)
+		return <-result
+	}
+}
+
+func (c client) uploadFirstOfTwoBlocks() (video apiclient.Video, uploadID string) {
+	c.t.Helper()
+	video = apiclient.NewVideo(twoBlockVideoBytes)
+	uploadID = c.createUpload(video).ID
+	c.putBlock(uploadID, 0, video.Blocks()[0]).requireStatus(200)
+	return video, uploadID
+}
+
 func TestLosingBlockWriteChangesNothing(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
 	video := apiclient.NewVideo(smallVideoBytes)
 	uploadID := driver.createUpload(video).ID
-	pause := server.blobs.pauseNextPut(afterWrite)
-	losingWrite := driver.sendInBackground(formatBlockRoute(uploadID, 0), make([]byte, smallVideoBytes))
-	<-pause.reached
+	finishWrite := server.startPausedWrite(afterWrite, driver, uploadID, 0, make([]byte, smallVideoBytes))
 
 	driver.putBlock(uploadID, 0, video.Content).requireStatus(200)
-	close(pause.resumed)
 
-	assert.Equal(t, 1, decodeOK[api.Upload](<-losingWrite).BlocksDone)
+	assert.Equal(t, 1, decodeOK[api.Upload](finishWrite()).BlocksDone)
 	driver.completeUpload(uploadID).requireStatus(200)
 	driver.requireStoredVideo(video)
 	assert.Len(t, server.listBlobKeys(), 1)
@@ -68,16 +84,12 @@ func TestBlockFromBeforeHashMismatchIsNotAppendedToRestartedUpload(t *testing.T)
 	video := apiclient.NewVideo(twoBlockVideoBytes)
 	uploadID := driver.createUpload(video).ID
 	driver.putBlock(uploadID, 0, make([]byte, upload.BlockSizeBytes)).requireStatus(200)
-	pause := server.blobs.pauseNextPut(afterWrite)
-	staleWrite := driver.sendInBackground(formatBlockRoute(uploadID, 1), video.Blocks()[1])
-	<-pause.reached
+	finishWrite := server.startPausedWrite(afterWrite, driver, uploadID, 1, video.Blocks()[1])
 	driver.putBlock(uploadID, 1, video.Blocks()[1]).requireStatus(200)
 	driver.completeUpload(uploadID).requireProblem(409, "hash_mismatch")
 	driver.putBlock(uploadID, 0, video.Blocks()[0]).requireStatus(200)
 
-	close(pause.resumed)
-
-	assert.Equal(t, 1, decodeOK[api.Upload](<-staleWrite).BlocksDone)
+	assert.Equal(t, 1, decodeOK[api.Upload](finishWrite()).BlocksDone)
 	driver.uploadVideo(video)
 	driver.requireStoredVideo(video)
 }
@@ -128,9 +140,7 @@ func TestUploadResumesAfterFullDisk(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
-	video := apiclient.NewVideo(twoBlockVideoBytes)
-	uploadID := driver.createUpload(video).ID
-	driver.putBlock(uploadID, 0, video.Blocks()[0]).requireStatus(200)
+	video, uploadID := driver.uploadFirstOfTwoBlocks()
 
 	server.blobs.isFull.Store(true)
 	driver.putBlock(uploadID, 1, video.Blocks()[1]).requireProblem(500, "internal_error")
@@ -146,16 +156,11 @@ func TestUploadResumesAfterDatabaseIsLostMidBlock(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
-	video := apiclient.NewVideo(twoBlockVideoBytes)
-	uploadID := driver.createUpload(video).ID
-	driver.putBlock(uploadID, 0, video.Blocks()[0]).requireStatus(200)
-	pause := server.blobs.pauseNextPut(afterWrite)
-	pendingWrite := driver.sendInBackground(formatBlockRoute(uploadID, 1), video.Blocks()[1])
-	<-pause.reached
+	video, uploadID := driver.uploadFirstOfTwoBlocks()
+	finishWrite := server.startPausedWrite(afterWrite, driver, uploadID, 1, video.Blocks()[1])
 
 	require.NoError(t, server.database.StartOutage(t.Context()))
-	close(pause.resumed)
-	assert.Contains(t, []int{500, 503}, (<-pendingWrite).Status)
+	assert.Contains(t, []int{500, 503}, finishWrite().Status)
 	assert.Contains(t, []int{500, 503}, driver.putBlock(uploadID, 1, video.Blocks()[1]).Status)
 	require.NoError(t, server.database.EndOutage(t.Context()))
 
@@ -168,17 +173,14 @@ func TestBlockWriteHoldsNoDatabaseConnection(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
-	video := apiclient.NewVideo(smallVideoBytes)
-	pause := server.blobs.pauseNextPut(beforeWrite)
-	pendingWrite := driver.sendInBackground(formatBlockRoute(driver.createUpload(video).ID, 0), video.Content)
 	pool, err := server.db.DB()
 	require.NoError(t, err)
 
-	<-pause.reached
+	video := apiclient.NewVideo(smallVideoBytes)
+	finishWrite := server.startPausedWrite(beforeWrite, driver, driver.createUpload(video).ID, 0, video.Content)
 
 	assert.Zero(t, pool.Stats().InUse)
-	close(pause.resumed)
-	(<-pendingWrite).requireStatus(200)
+	finishWrite().requireStatus(200)
 }
 
 func TestShutdownFinishesOpenBlockWrite(t *testing.T) {
@@ -186,16 +188,13 @@ func TestShutdownFinishesOpenBlockWrite(t *testing.T) {
 	server := newDeployment(t)
 	driver := server.signUp(driverEmail)
 	video := apiclient.NewVideo(smallVideoBytes)
-	pause := server.blobs.pauseNextPut(beforeWrite)
-	pendingWrite := driver.sendInBackground(formatBlockRoute(driver.createUpload(video).ID, 0), video.Content)
-	<-pause.reached
+	finishWrite := server.startPausedWrite(beforeWrite, driver, driver.createUpload(video).ID, 0, video.Content)
 
 	go server.stopInstance()
 	require.Eventually(t, func() bool {
 		_, err := server.api.Send(t.Context(), http.MethodGet, "/healthz", nil)
 		return err != nil
 	}, 10*time.Second, 10*time.Millisecond)
-	close(pause.resumed)
 
-	assert.Equal(t, 1, decodeOK[api.Upload](<-pendingWrite).BlocksDone)
+	assert.Equal(t, 1, decodeOK[api.Upload](finishWrite()).BlocksDone)
 }

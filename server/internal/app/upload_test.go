@@ -32,9 +32,7 @@ func TestUploadedVideoDownloadsUnchanged(t *testing.T) {
 func TestRepeatedCreateReturnsSameUploadWithProgress(t *testing.T) {
 	t.Parallel()
 	driver := newDeployment(t).signUp(driverEmail)
-	video := apiclient.NewVideo(twoBlockVideoBytes)
-	uploadID := driver.createUpload(video).ID
-	driver.putBlock(uploadID, 0, video.Blocks()[0]).requireStatus(200)
+	video, uploadID := driver.uploadFirstOfTwoBlocks()
 
 	assert.Equal(t, api.Upload{ID: uploadID, BlockSize: 4194304, TotalBlocks: 2, BlocksDone: 1, State: "uploading"}, driver.createUpload(video))
 	assert.EqualValues(t, 4195304, driver.getAccount().StorageUsedBytes)

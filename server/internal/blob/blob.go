@@ -4,6 +4,7 @@ package blob
 import (
 	"context"
 	"errors"
+	"fmt"
 	"io"
 
 	"roadseal/server/internal/config"
@@ -14,9 +15,9 @@ var ErrNotFound = errors.New("blob not found")
 
 // Store holds objects under keys of the form "prefix/name". Each key is written at most once.
 type Store interface {
-	// Put stores the next sizeBytes of content. The object is durable when Put returns nil, and
-	// content that ends early is an error that leaves no object.
-	Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error
+	// Put stores content, which must write exactly sizeBytes. The object is durable when Put
+	// returns nil. An error of content is returned wrapped, and leaves no object.
+	Put(ctx context.Context, key string, content io.WriterTo, sizeBytes int64) error
 	// Open returns the object's bytes from offset to its end.
 	Open(ctx context.Context, key string, offset int64) (io.ReadCloser, error)
 	// Delete removes the objects. An absent object is not an error.
@@ -25,6 +26,14 @@ type Store interface {
 	DeletePrefix(ctx context.Context, prefix string) error
 	// WalkKeys calls visit with each key, and stops at the first error.
 	WalkKeys(ctx context.Context, visit func(key string) error) error
+}
+
+func writeContent(destination io.Writer, content io.WriterTo, sizeBytes int64) error {
+	writtenBytes, err := content.WriteTo(destination)
+	if err == nil && writtenBytes != sizeBytes {
+		return fmt.Errorf("expected %d bytes, received %d", sizeBytes, writtenBytes)
+	}
+	return err
 }
 
 // NewStore returns the store that the settings select.

@@ -12,10 +12,6 @@ import (
 	"syscall"
 )
 
-const copyBufferBytes = 64 << 10
-
-var copyBuffers = sync.Pool{New: func() any { return new([copyBufferBytes]byte) }}
-
 // DiskStore keeps each object in one file, in a directory named after its prefix.
 type DiskStore struct {
 	root string
@@ -37,7 +33,7 @@ func (s *DiskStore) getPath(key string) string {
 
 // Put implements Store. It needs no temporary file: a key is unique and is referenced only after
 // Put returns, so a crash leaves at most an unreferenced file.
-func (s *DiskStore) Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error {
+func (s *DiskStore) Put(ctx context.Context, key string, content io.WriterTo, sizeBytes int64) error {
 	path := s.getPath(key)
 	if err := s.createDirectory(filepath.Dir(path)); err != nil {
 		return err
@@ -77,15 +73,9 @@ func syncDirectory(path string) error {
 	return errors.Join(directory.Sync(), directory.Close())
 }
 
-func writeAndSync(file *os.File, content io.Reader, sizeBytes int64) error {
-	buffer := copyBuffers.Get().(*[copyBufferBytes]byte)
-	defer copyBuffers.Put(buffer)
-	writtenBytes, err := io.CopyBuffer(&writebackWriter{file: file}, io.LimitReader(content, sizeBytes), buffer[:])
-	if err != nil {
+func writeAndSync(file *os.File, content io.WriterTo, sizeBytes int64) error {
+	if err := writeContent(&writebackWriter{file: file}, content, sizeBytes); err != nil {
 		return err
-	}
-	if writtenBytes != sizeBytes {
-		return fmt.Errorf("expected %d bytes, received %d", sizeBytes, writtenBytes)
 	}
 	return file.Sync()
 }

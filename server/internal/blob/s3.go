@@ -2,6 +2,7 @@ package blob
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"net/url"
@@ -48,9 +49,17 @@ func NewS3Store(ctx context.Context, settings config.S3) (*S3Store, error) {
 }
 
 // Put implements Store.
-func (s *S3Store) Put(ctx context.Context, key string, content io.Reader, sizeBytes int64) error {
-	options := minio.PutObjectOptions{DisableMultipart: true}
-	if _, err := s.client.PutObject(ctx, s.bucket, key, io.LimitReader(content, sizeBytes), sizeBytes, options); err != nil {
+func (s *S3Store) Put(ctx context.Context, key string, content io.WriterTo, sizeBytes int64) error {
+	reader, writer := io.Pipe()
+	putResult := make(chan error, 1)
+	go func() {
+		_, err := s.client.PutObject(ctx, s.bucket, key, reader, sizeBytes, minio.PutObjectOptions{DisableMultipart: true})
+		reader.CloseWithError(err)
+		putResult <- err
+	}()
+	writeErr := writeContent(writer, content, sizeBytes)
+	writer.CloseWithError(writeErr)
+	if err := errors.Join(writeErr, <-putResult); err != nil {
 		return fmt.Errorf("put %s: %w", key, err)
 	}
 	return nil

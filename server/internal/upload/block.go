@@ -75,14 +75,11 @@ func (s *Service) storeBlock(ctx context.Context, upload Upload, block Block, ke
 		return nil, err
 	}
 	sizeBytes := upload.getBlockSizeBytes(block.Index)
-	content := newBlockReader(block, sizeBytes, digest)
-	putErr := s.blobs.Put(ctx, key, content, sizeBytes)
-	// Checked first, because a store reports the client's fault as its own.
-	if err := content.finish(); err != nil {
-		return nil, err
-	}
-	if putErr != nil {
-		return nil, fmt.Errorf("store block %d of upload %s: %w", block.Index, upload.ID, putErr)
+	stream := startBlockStream(block, sizeBytes, digest)
+	err = s.blobs.Put(ctx, key, stream, sizeBytes)
+	stream.finishHashing()
+	if err != nil {
+		return nil, fmt.Errorf("store block %d of upload %s: %w", block.Index, upload.ID, err)
 	}
 	return digest.MarshalBinary()
 }
