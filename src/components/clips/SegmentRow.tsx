@@ -5,11 +5,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { Segment } from '../../services/segments/types';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { getChainStatus, isBackupOnly } from '../../utils/segmentStatus';
-import { Chip, IconButton, Text, Touchable } from '../ui';
+import { Chip, Text, Touchable } from '../ui';
 import { CardSlice } from './CardSlice';
 import { CHAIN_STATUS_APPEARANCE } from './chainStatusAppearance';
 import { ChainStatusChip } from './ChainStatusChip';
 import { ProtectionChip } from './ProtectionChip';
+import { RowMenuButton } from './RowMenuButton';
 import { SegmentThumbnail } from './SegmentThumbnail';
 import { UploadStateIcon } from './UploadStateIcon';
 
@@ -44,7 +45,7 @@ export function SegmentRow({
         <SegmentThumbnail
           thumbnailPath={segment.thumbnailPath}
           placeholderIcon={placeholderIcon}
-          width={isNarrow ? 68 : 96}
+          width={isNarrow ? 68 : 90}
         />
         <View style={styles.details}>
           <View style={styles.line}>
@@ -64,10 +65,7 @@ export function SegmentRow({
         </View>
         {!isNarrow && uploadIcon}
       </Touchable>
-      <IconButton
-        icon="ellipsis-vertical"
-        iconSize={18}
-        color="secondaryText"
+      <RowMenuButton
         label={t('clips.clip.menu', { time })}
         onPress={onOpenMenu}
         style={styles.menu}
@@ -87,5 +85,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   inlineIcon: { marginLeft: 'auto' },
-  menu: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  menu: { top: 0, bottom: 0 },
 });

@@ -7,11 +7,12 @@ import { useTripFacts } from '../../hooks/useTripFacts';
 import type { StripCell, Trip } from '../../services/segments/types';
 import { type ColorName, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { getChainStatus } from '../../utils/segmentStatus';
-import { Chip, Icon, IconButton, Text, Touchable } from '../ui';
+import { Chip, Icon, Text, Touchable } from '../ui';
 import { BackupReminder } from './BackupReminder';
 import { CardSlice } from './CardSlice';
 import { ChainStatusChip } from './ChainStatusChip';
 import { RouteSketch } from './RouteSketch';
+import { RowMenuButton } from './RowMenuButton';
 import { SegmentStrip } from './SegmentStrip';
 
 interface TripHeaderProps {
@@ -71,7 +72,12 @@ export function TripHeader({
             </Text>
           </View>
           <RouteSketch coordinates={trip.routeSketch} width={isNarrow ? 40 : 64} />
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondaryText" />
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color="secondaryText"
+            style={styles.chevron}
+          />
         </View>
         <SegmentStrip cellColors={cells.map(getCellColor)} />
         {(isRecording || problem !== undefined || protectedCount > 0) && (
@@ -90,10 +96,7 @@ export function TripHeader({
           </View>
         )}
       </Touchable>
-      <IconButton
-        icon="ellipsis-vertical"
-        iconSize={18}
-        color="secondaryText"
+      <RowMenuButton
         label={t('clips.trip.menu', { time })}
         onPress={onOpenMenu}
         style={styles.menu}
@@ -111,12 +114,13 @@ const styles = StyleSheet.create({
   toggle: { gap: spacing.sm, padding: spacing.ms },
   line: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     paddingRight: MIN_TOUCH_SIZE - spacing.ms,
   },
   texts: { flex: 1 },
+  chevron: { marginTop: spacing.ms - 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  menu: { position: 'absolute', top: spacing.ms - 2, right: 0 },
+  menu: { top: spacing.ms - 2 },
   reminder: { paddingHorizontal: spacing.ms, paddingBottom: spacing.ms },
 });

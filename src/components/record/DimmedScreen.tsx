@@ -34,7 +34,7 @@ export function DimmedScreen({ notice, onProtect, onClose }: DimmedScreenProps) 
       statusBarTranslucent
       navigationBarTranslucent
       backdropColor={videoColors.background}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={t('record.dim.title')}
       onRequestClose={onClose}
     >

@@ -34,7 +34,7 @@ export const clips: Translation<typeof source> = {
     pruned: 'Depurado',
     deleted: 'Eliminado',
   },
-  backupOnly: 'Solo en la copia',
+  backupOnly: 'Solo en copia',
   protection: {
     impact: 'Impacto',
     manual: 'Protegido',
@@ -47,6 +47,8 @@ export const clips: Translation<typeof source> = {
     failed: 'Error al subir',
   },
   trip: {
+    clipCount_one: '{{count}} clip',
+    clipCount_other: '{{count}} clips',
     recording: 'Grabando',
     menu: 'Acciones del trayecto de {{time}}',
     protect: 'Proteger todo el trayecto',

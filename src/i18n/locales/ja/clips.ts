@@ -12,8 +12,8 @@ export const clips: Translation<typeof source> = {
   },
   empty: {
     all: {
-      title: '録画はまだありません – 走行を始めましょう',
-      body: '30秒ごとに封印された走行記録がここに表示されます。',
+      title: '録画はまだありません\n走行を始めましょう',
+      body: '30秒ごとに封印した走行がここに並びます。',
       action: '録画画面へ',
     },
     protected: {
@@ -47,6 +47,7 @@ export const clips: Translation<typeof source> = {
     failed: '送信に失敗',
   },
   trip: {
+    clipCount_other: '{{count}}件',
     recording: '録画中',
     menu: '{{time}}の走行の操作',
     protect: '走行全体を保護',

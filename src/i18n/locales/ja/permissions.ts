@@ -6,7 +6,7 @@ export const permissions: Translation<typeof source> = {
   skip: 'あとで',
   openSettings: '設定を開く',
   camera: {
-    title: '道路の撮影を許可してください',
+    title: 'カメラで道路を記録する',
     body: 'カメラで走行を30秒ごとのクリップに録画します。クリップは1つずつ封印されるため、編集すれば必ずわかります。',
     note: '録画を開始するまで何も保存されません。',
     allow: 'カメラを許可',
@@ -28,7 +28,7 @@ export const permissions: Translation<typeof source> = {
       '録画はできます。端末の設定で位置情報を許可するまで、クリップには「GPSなし」と表示されます。',
   },
   backgroundLocation: {
-    title: 'バックグラウンドでの位置情報',
+    title: '位置情報を常に許可する',
     body: '「常に許可」を選ぶと、Roadsealが画面にないときも位置を取得できます。取得するのは録画中だけです。',
     note: 'この設定は任意です。許可しなくても録画できます。',
     allow: 'バックグラウンドで許可',

@@ -43,7 +43,7 @@ export const permissions: Translation<typeof source> = {
     denied: '녹화가 멈춰도 알려 드릴 수 없습니다. 휴대폰 설정에서 알림을 허용할 수 있습니다.',
   },
   battery: {
-    title: '다른 앱을 쓸 때도 계속 녹화',
+    title: '다른 앱을 써도 계속 녹화',
     body: '일부 휴대폰은 배터리를 아끼려고 주행 중에도 앱을 종료합니다. Roadseal을 배터리 최적화에서 제외해 주세요.',
     note: '설정에서 ‘배터리’를 열고 ‘제한 없음’을 선택하세요.',
   },
