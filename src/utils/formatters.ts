@@ -67,15 +67,6 @@ export function createFormatters({ locale, units, t, clock }: FormatterOptions) 
         time: toLocalTime(time, utcOffsetMinutes).format('HH:mm'),
       }),
 
-    /** "Jan 9, 2027, 17:42" */
-    formatDateTime(time: Timestamp, utcOffsetMinutes?: number): string {
-      const localTime = toLocalTime(time, utcOffsetMinutes);
-      return t('format.dayAndTime', {
-        day: localTime.format(t('format.datePattern')),
-        time: localTime.format('HH:mm'),
-      });
-    },
-
     /** "0:30", "12:48", "1:02:03" */
     formatTimer(durationMs: number): string {
       const time = dayjs.utc(Math.max(0, durationMs));
