@@ -1,9 +1,10 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { getProjectLicenses } from 'generate-license-file';
 
 import { dependencies } from '../package.json';
+import { listBundleSources } from './bundleSources';
 import { runCommand } from './runner/childProcess';
 import { DATA_DIRECTORY } from './runner/paths';
 
@@ -30,12 +31,8 @@ async function listShippedPackages(): Promise<Set<string>> {
   const options = ['--platform', 'android', '--platform', 'ios', '--source-maps', '--no-bytecode'];
   await runCommand('expo', ['export', ...options, '--output-dir', EXPORT_DIRECTORY]);
   const names = new Set(Object.keys(dependencies));
-  const paths = await readdir(EXPORT_DIRECTORY, { recursive: true });
-  for (const path of paths.filter((name) => name.endsWith('.map'))) {
-    const sourceMap: { sources: string[] } = JSON.parse(
-      await readFile(join(EXPORT_DIRECTORY, path), 'utf8'),
-    );
-    for (const source of sourceMap.sources) {
+  for (const platform of ['android', 'ios'] as const) {
+    for (const source of await listBundleSources(EXPORT_DIRECTORY, platform)) {
       const name = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1];
       if (name) names.add(name);
     }

@@ -58,4 +58,10 @@ scene('backup space', async ({ phone, page, backend, capture }) => {
 
   await page.getByRole('button', { name: 'Remove from backup' }).click();
   await capture('backup-space-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await phone.openTab('Uploads');
+  await expect(page.getByText('Your backup is almost full')).toBeVisible();
+  await capture('uploads-nearly-full');
 });

@@ -7,7 +7,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MIN_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 60;
 
 interface ListRowProps {
   title: string;

@@ -116,6 +116,6 @@ export function UploadStatusCard({ summary }: UploadStatusCardProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   texts: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.ms },
   button: { flexGrow: 1 },
 });

@@ -30,7 +30,7 @@ export const uploads: Translation<typeof source> = {
   progressLabel: 'Progreso de la copia de seguridad',
   pauseAll: 'Pausar todo',
   resume: 'Reanudar',
-  retryFailed: 'Reintentar fallidos',
+  retryFailed: 'Reintentar',
   backUpNow: 'Hacer copia ahora',
   keepingAwake: 'La pantalla seguirá encendida hasta que se suba todo.',
   allowSleep: 'Dejar que se apague',

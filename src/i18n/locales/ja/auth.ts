@@ -4,7 +4,7 @@ import type { auth as source } from '../en/auth';
 export const auth: Translation<typeof source> = {
   headline: 'その映像を、',
   headlineAccent: '確かな証拠に。',
-  tagline: '走行を30秒ごとに封印。どんな編集も見逃しません。',
+  tagline: '走行を30秒ごとに封印。\nどんな編集も見逃しません。',
   continueWithGoogle: 'Google で続ける',
   or: 'または',
   email: 'メールアドレス',
@@ -34,7 +34,7 @@ export const auth: Translation<typeof source> = {
     submit: 'コードを送信',
   },
   resetCode: {
-    title: 'メールを確認してください',
+    title: 'メールを確認',
     message: '{{email}} が登録済みの場合、コードが届きます。有効期限は15分です。',
     code: '8桁のコード',
     submit: '保存してログイン',

@@ -13,7 +13,8 @@ export const deleteAccount: Translation<typeof source> = {
   sharesDescription: 'すぐに開けなくなります',
   exportFirst: '保険請求などに必要な映像は、先にZIPで書き出してください。',
   stopsRecording: '現在の録画も停止します。',
-  confirmationWord: '削除',
+  // Latin letters, because the field turns off the suggestions that convert kana to kanji.
+  confirmationWord: 'DELETE',
   confirmationLabel: '確認のため「{{word}}」と入力',
   googleNote: 'Googleで本人確認を行います。',
   wrongPassword: 'パスワードが違います。',

@@ -29,7 +29,7 @@ export const settings: Translation<typeof source> = {
   },
   backup: {
     section: 'バックアップ',
-    wifiOnly: 'Wi-Fi接続時のみアップロード',
+    wifiOnly: 'Wi-Fiでのみ送信',
     protectedOnCellular: '保護クリップはモバイル通信も使用',
     protectedOnCellularDescription: '衝撃1回あたり約70 MB',
     sealNote:

@@ -4,7 +4,7 @@ import type { auth as source } from '../en/auth';
 export const auth: Translation<typeof source> = {
   headline: '증명할 수 있는',
   headlineAccent: '주행 영상.',
-  tagline: '주행을 30초마다 봉인해, 조금만 편집해도 드러납니다.',
+  tagline: '주행을 30초마다 봉인해,\n조금만 편집해도 드러납니다.',
   continueWithGoogle: 'Google 계정으로 계속',
   or: '또는',
   email: '이메일',
