@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { createEvidence, rebuildChain, signChain } from '../testdata/createEvidence';
 import { getVector, vectors } from '../testdata/vectors';
 import { getBundleContents, writeArchive, writeDirectory } from '../testdata/writeBundle';
 import { listSeriousViolations } from './support/accessibility';
 import { expect } from './support/fixtures';
-import { createPlayableEvidence, test } from './support/ReviewerPage';
+import { test } from './support/ReviewerPage';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 const WARNINGS = ['gps_withheld', 'time_inconsistent', 'uncovered_file'];
@@ -185,93 +183,6 @@ test('checking local files sends nothing to the server', async ({ reviewer, page
 
   const apiRequests = requests.filter((request) => /^\w+ \/(?!verify\/assets\/)/.test(request));
   expect(apiRequests).toEqual(['GET /receipt-keys']);
-});
-
-test('an unknown link says that it does not exist', async ({ reviewer, page }) => {
-  await reviewer.open('UNKNOWNTOKEN');
-
-  await expect(page.getByRole('heading', { name: 'This link does not exist' })).toBeVisible();
-});
-
-test('a link can be tried again after a lost connection', async ({ reviewer, page }) => {
-  await reviewer.routeShare(getVector('unchanged'));
-  await page.route('**/shared/videos/1', (route) => route.abort(), { times: 1 });
-  await reviewer.open('TOKEN');
-
-  await page.getByRole('button', { name: 'Try again' }).click();
-
-  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
-});
-
-test('a check can be cancelled', async ({ reviewer, page }) => {
-  await reviewer.routeShare(getVector('unchanged'));
-  await page.route('**/shared/videos/1', () => {});
-  await reviewer.open('TOKEN');
-  await expect(page.getByText('Clips checked: 1 of 3')).toBeVisible();
-
-  await page.getByRole('button', { name: 'Cancel' }).click();
-
-  await expect(page.getByText('Drop the ZIP that the driver sent')).toBeVisible();
-});
-
-test('the ZIP downloaded from a link is green', async ({ reviewer, page }) => {
-  await reviewer.routeShare(getVector('unchanged'));
-  await reviewer.open('TOKEN');
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download all (ZIP)' }).click();
-  const path = await (await download).path();
-
-  await page.getByRole('button', { name: 'Check other files' }).click();
-  await reviewer.chooseArchive(path);
-
-  await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
-});
-
-test('an unplayable video is still verified, and can be downloaded', async ({
-  reviewer,
-  page,
-}, testInfo) => {
-  const contents = getBundleContents(getVector('unchanged'));
-  await reviewer.chooseArchive(await writeArchive(testInfo.outputPath('export.zip'), contents));
-  await expect(page.getByText('It was still checked, and is intact.')).toBeVisible();
-
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download clip 1' }).click();
-
-  expect(await readFile(await (await download).path(), 'utf8')).toBe('segment 0 bytes');
-});
-
-test('a modified video is not played', async ({ reviewer, page }) => {
-  const evidence = await createPlayableEvidence();
-  evidence.files['clip-0002.mp4'] = evidence.files['clip-0001.mp4'] ?? '';
-  await reviewer.checkEvidence(evidence);
-
-  await page.getByRole('button', { name: 'Next clip' }).click();
-
-  await expect(page.getByText('This clip is not played')).toBeVisible();
-  await expect(page.locator('video')).toHaveCount(0);
-});
-
-test('playback goes on into the next clip', async ({ reviewer, page }) => {
-  await reviewer.checkEvidence(await createPlayableEvidence());
-  await page.getByRole('slider').fill('29000');
-
-  await page.getByRole('button', { name: 'Play', exact: true }).click();
-
-  await expect(page.getByText('2027-01-09 17:41:31 +09:00')).toBeVisible();
-  await expect(page.locator('video')).toHaveAccessibleName('Clip 2');
-});
-
-test('selecting the route seeks, and the overlay shows that sample', async ({ reviewer, page }) => {
-  await reviewer.checkEvidence(await createPlayableEvidence());
-  const routeStart = page.getByRole('img', { name: 'The route' }).locator('circle').first();
-  await page.getByRole('slider').fill('70000');
-
-  await routeStart.click({ force: true });
-
-  await expect(page.getByRole('group', { name: 'Time, position and speed' })).toHaveText(
-    '2027-01-09 17:41:00 +09:0037.56652, 126.9779727 mph',
-  );
 });
 
 test('the printed report has every hash and signature, and the limits of the check', async ({

@@ -1,12 +1,11 @@
 export { buildChecksums, buildRouteGpx } from './companionFiles';
 export { EvidenceError, type EvidenceErrorCode } from './errors';
 export { BUNDLE_FILE_NAMES, getVideoFileName, isSystemFile } from './fileNames';
-export { MAX_MANIFEST_BYTES, MAX_MANIFEST_SEGMENTS, MAX_VIDEO_BYTES } from './limits';
+export { MAX_MANIFEST_BYTES, MAX_MANIFEST_SEGMENTS } from './limits';
 export {
   computeGpsDigest,
   computeLinkHash,
   EMPTY_FILE_HASH,
-  EMPTY_GPS_DIGEST,
   isInterrupted,
   ZERO_HASH,
   type HashText,
@@ -35,7 +34,6 @@ export {
   type GpsSample,
   type Link,
   type Manifest,
-  type ManifestImpactEvent,
   type ManifestSegment,
   type Receipt,
   type ReceiptKey,

@@ -101,5 +101,4 @@ export type Link = z.infer<typeof linkSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type ReceiptKey = z.infer<typeof receiptKeySchema>;
 export type ManifestSegment = z.infer<typeof manifestSegmentSchema>;
-export type ManifestImpactEvent = z.infer<typeof impactEventSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;

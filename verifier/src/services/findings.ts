@@ -7,7 +7,7 @@ import {
 import type { CheckedSegment, Report } from './report';
 
 type ReceiptCause = Exclude<ReceiptStatus, 'valid' | 'invalid'>;
-export type SegmentCause = SegmentReason | 'pruned' | 'deleted';
+type SegmentCause = SegmentReason | 'pruned' | 'deleted';
 
 /** One thing that failed or is not established, with the segments that it concerns. */
 export interface Finding {
@@ -16,8 +16,8 @@ export interface Finding {
   segments: CheckedSegment[];
 }
 
-/** Why a segment has no playable video, or null when it is intact. */
-export function getSegmentCause({ status, reason }: CheckedSegment): SegmentCause | null {
+/** Null for an intact segment. */
+function getSegmentCause({ status, reason }: CheckedSegment): SegmentCause | null {
   return status === 'pruned' || status === 'deleted' ? status : reason;
 }
 

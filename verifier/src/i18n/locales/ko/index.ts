@@ -1,0 +1,5 @@
+import type { TranslationWithoutSingular } from '../../types';
+import { page } from './page';
+import { report } from './report';
+
+export const ko: TranslationWithoutSingular = { ...page, ...report };
