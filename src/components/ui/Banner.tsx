@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { radii, spacing, type Tone, toneColorNames } from '../../theme';
+import { radii, spacing, type TextVariant, type Tone, toneColorNames } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -18,6 +18,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 interface BannerProps {
   title?: string;
+  titleVariant?: TextVariant;
   message?: string;
   tone?: Tone;
   icon?: IconName;
@@ -28,6 +29,7 @@ interface BannerProps {
 
 export function Banner({
   title,
+  titleVariant = 'label',
   message,
   tone = 'primary',
   icon = DEFAULT_ICONS[tone],
@@ -45,7 +47,7 @@ export function Banner({
       <View style={styles.body}>
         <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
           {title !== undefined && (
-            <Text variant="label" isBold>
+            <Text variant={titleVariant} isBold>
               {title}
             </Text>
           )}
