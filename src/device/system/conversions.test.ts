@@ -56,6 +56,21 @@ describe('convertPermission', () => {
 
     expect(convertPermission(requirePreciseLocation(response))).toBe('denied');
   });
+
+  it.each([
+    ['granted', 'reduced', 'blocked'],
+    ['granted', 'full', 'granted'],
+    ['undetermined', 'reduced', 'undetermined'],
+  ])('maps iOS location that is %s with %s accuracy to %s', (status, accuracy, expected) => {
+    const response = {
+      status,
+      granted: status === 'granted',
+      canAskAgain: true,
+      ios: { accuracy },
+    };
+
+    expect(convertPermission(requirePreciseLocation(response))).toBe(expected);
+  });
 });
 
 describe('convertLocales', () => {

@@ -41,8 +41,12 @@ export function convertPermission({ status, canAskAgain }: PermissionResponse): 
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-/** Android's approximate location gives no satellite fixes, so it counts as a refusal. */
+/** Approximate location gives no satellite fixes, so it counts as a refusal. */
 export function requirePreciseLocation(response: LocationPermissionResponse): PermissionResponse {
+  // iOS does not prompt again once it has granted reduced accuracy.
+  if (response.granted && response.ios?.accuracy === 'reduced') {
+    return { status: 'denied', canAskAgain: false };
+  }
   return response.android?.accuracy === 'coarse' ? { ...response, status: 'denied' } : response;
 }
 
