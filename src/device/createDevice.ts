@@ -19,12 +19,12 @@ import { crypto } from './system/crypto';
 import { getDeviceInfo } from './system/deviceInfo';
 import { createGoogleSignIn } from './system/googleSignIn';
 import { haptics } from './system/haptics';
-import { locationWatcher } from './system/locationWatcher';
+import { createLocationWatcher } from './system/locationWatcher';
 import { createNetworkMonitor } from './system/networkMonitor';
 import { createNotifier } from './system/notifier';
 import { permissionGateway } from './system/permissionGateway';
 import { shareSheet } from './system/shareSheet';
-import { wakeLock } from './system/wakeLock';
+import { createWakeLock } from './system/wakeLock';
 
 /** Call once a process: it subscribes to the OS and opens the database. */
 export function createDevice(settings: BuildSettings) {
@@ -49,15 +49,15 @@ export function createDevice(settings: BuildSettings) {
     archiver,
     thumbnailer,
     recorder,
-    location: locationWatcher,
+    location: createLocationWatcher(appState),
     clock,
     crypto,
-    network: createNetworkMonitor(),
+    network: createNetworkMonitor(appState),
     appState,
     permissions: permissionGateway,
     notifier: createNotifier(),
     haptics,
-    wakeLock,
+    wakeLock: createWakeLock(appState),
     shareSheet,
     googleSignIn: createGoogleSignIn(settings),
     backgroundScheduler,

@@ -8,7 +8,7 @@ import type { AppStateMonitor, Clock } from '../../services/platform';
 import type { CameraPreviewProps, VideoPlayerProps } from '../../types/deviceViews';
 import { createMonitor } from '../eventSource';
 import { fileStore } from '../storage/fileStore';
-import { locationWatcher } from '../system/locationWatcher';
+import { createLocationWatcher } from '../system/locationWatcher';
 import { VideoPlayer } from '../VideoPlayer';
 import { getCameraViewProps } from './cameraViewProps';
 import { createCaptureStore } from './captureStore';
@@ -33,7 +33,7 @@ export function createIosCamera(clock: Clock, appState: AppStateMonitor): Device
     setCameraRequest: (request) => request$.set(request),
     captures: createCaptureStore(),
     files: fileStore,
-    location: locationWatcher,
+    location: createLocationWatcher(appState),
     subscribeToAccelerometer,
     readVideoDurationMs,
   });

@@ -1,18 +1,38 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import type { WakeLock } from '../../services/platform';
+import type { AppStateMonitor, WakeLock } from '../../services/platform';
 import { reportError } from '../../services/reportError';
 
-let lockCount = 0;
+const TAG = 'roadseal';
 
 const reportFailure = (error: unknown) => reportError('changing the screen wake lock', error);
 
-export const wakeLock: WakeLock = {
-  acquireLock() {
-    // The screen stays on while any tag is active.
-    lockCount += 1;
-    const tag = `roadseal-${lockCount}`;
-    const activation = activateKeepAwakeAsync(tag).catch(reportFailure);
-    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(reportFailure);
-  },
-};
+/**
+ * On Android, expo-keep-awake throws while no activity exists, and sets the window's flag only for
+ * the first active tag. A recording outlives its activity, so the locks are counted here and
+ * applied again whenever the app returns to the foreground.
+ */
+export function createWakeLock(appState: AppStateMonitor): WakeLock {
+  let lockCount = 0;
+
+  function applyLocks(): void {
+    if (appState.getValue() === 'background') return;
+    const change = lockCount > 0 ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG);
+    change.catch(reportFailure);
+  }
+
+  appState.subscribe((state) => {
+    if (state === 'foreground') deactivateKeepAwake(TAG).then(applyLocks, reportFailure);
+  });
+
+  return {
+    acquireLock() {
+      lockCount += 1;
+      applyLocks();
+      return () => {
+        lockCount -= 1;
+        applyLocks();
+      };
+    },
+  };
+}
