@@ -5,7 +5,6 @@ import type { Platform, SecureStore } from '../platform';
 
 type ChainHead = Pick<Segment, 'chainId' | 'sequence' | 'linkHash'>;
 
-/** A head that an earlier installation left behind has another key and is never read. */
 function getStorageKey(chainId: string): string {
   return `chainHead.${chainId}`;
 }

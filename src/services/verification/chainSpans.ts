@@ -76,7 +76,7 @@ export function findPreviousLink(database: Database, chain: Chain, first: Link):
 
 /** True when links were cut out directly after the span, such as the last ones of a trip. */
 export function isCutAfterSpan(database: Database, span: ChainSpan): boolean {
-  if (span.chain.origin !== 'local' || span.segmentCount === 0) return false;
+  if (span.segmentCount === 0) return false;
   const next = database
     .select({ sequence: min(segments.sequence) })
     .from(segments)

@@ -98,7 +98,9 @@ export function createVerificationService({
     }
   }
 
+  /** iOS keeps the head of an earlier installation, whose last links may never have been sent. */
   async function isTailMissing(span: ChainSpan): Promise<boolean> {
+    if (span.chain.origin === 'restored') return false;
     return isCutAfterSpan(database, span) || isChainHeadMissing(platform, span.chain.id);
   }
 
