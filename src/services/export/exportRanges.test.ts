@@ -1,6 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
-import { launchWithTrip, OTHER_CREDENTIALS } from '../../../dev/fakes/backupFixtures';
+import { launchWithTrip, OTHER_CREDENTIALS, relaunchApp } from '../../../dev/fakes/backupFixtures';
+import { createTestServices } from '../../../dev/fakes/createTestServices';
+import { startTrip } from '../../../dev/fakes/recordTrip';
+
+/** The process dies at an impact, half a second after the last frame that reached the file. */
+async function relaunchAfterFatalImpact() {
+  const app = await createTestServices();
+  const tripId = await startTrip(app);
+  await app.platform.clock.advanceTime(47_500);
+  app.platform.recorder.simulateAcceleration(6);
+  return { app: await relaunchApp(app), tripId };
+}
 
 describe('export ranges', () => {
   it("defaults to two minutes around a trip's impact", async () => {
@@ -15,6 +26,20 @@ describe('export ranges', () => {
         trip: { tripId, firstIndex: 0, lastIndex: 11 },
       },
     });
+  });
+
+  it('includes an impact that ended the video', async () => {
+    const { app, tripId } = await relaunchAfterFatalImpact();
+
+    const { impacts } = app.exports.getSummary({ tripId, firstIndex: 0, lastIndex: 1 });
+
+    expect(impacts).toMatchObject([{ peakG: 6 }]);
+  });
+
+  it('anchors an impact that ended the video at the last segment', async () => {
+    const { app, tripId } = await relaunchAfterFatalImpact();
+
+    expect(app.exports.getChoices({ tripId }).ranges.segment.firstIndex).toBe(1);
   });
 
   it('defaults to the whole of an uneventful trip', async () => {

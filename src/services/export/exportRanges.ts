@@ -1,5 +1,7 @@
 import type { Segment } from '../../database/schema';
-import { getCoveredRange, getSegmentRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
+import { getCoveredRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
+import { isOutsideRange } from '../../evidence/timing';
+import { isAwaitingUpload } from '../../utils/segmentStatus';
 import { ServiceError } from '../api/errors';
 import type { SegmentsService, TripDetail } from '../segments/types';
 import type { ExportChoices, ExportRange, ExportSummary } from './types';
@@ -11,10 +13,6 @@ export function findVideoSource(segment: Segment): 'phone' | 'backup' | null {
   if (hasFile && verifiedStatus !== 'modified') return 'phone';
   if (uploadState === 'uploaded') return 'backup';
   return hasFile ? 'phone' : null;
-}
-
-export function isAwaitingUpload({ uploadState }: Segment): boolean {
-  return uploadState !== 'uploaded' && uploadState !== 'none';
 }
 
 export function sumSizeBytes(segments: readonly Segment[]): number {
@@ -37,18 +35,15 @@ export function getRangeDetail(segmentsService: SegmentsService, range: ExportRa
   if (!detail || !segments?.length) {
     throw new ServiceError('no_video', `trip ${tripId}: no segment in ${firstIndex}..${lastIndex}`);
   }
-  const { startMs, endMs } = getCoveredRange(segments);
-  const impacts = detail.impacts.filter(
-    ({ t }) => Date.parse(t) >= startMs && Date.parse(t) <= endMs,
-  );
+  // The tolerance matters: an impact that kills the phone follows the last frame that was saved.
+  const coveredRange = getCoveredRange(segments);
+  const impacts = detail.impacts.filter(({ t }) => !isOutsideRange(t, coveredRange));
   return { trip: detail.trip, segments, impacts };
 }
 
 function findIncidentSegment({ segments, impacts }: TripDetail): Segment | undefined {
   const [strongest] = [...impacts].sort((first, second) => second.peakG - first.peakG);
-  const impactSegment =
-    strongest &&
-    segments.find((segment) => getSegmentRange(segment).endMs > Date.parse(strongest.t));
+  const impactSegment = strongest && segments.findLast(({ startedAt }) => startedAt <= strongest.t);
   return impactSegment ?? segments.find(({ isProtected }) => isProtected);
 }
 

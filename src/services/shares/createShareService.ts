@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { isAwaitingUpload } from '../../utils/segmentStatus';
 import { ServiceError } from '../api/errors';
-import type { BackupDependencies } from '../auth/dependencies';
 import type { BackupService } from '../backup/types';
-import { checkRangeLength, isAwaitingUpload } from '../export/exportRanges';
+import { checkRangeLength } from '../export/exportRanges';
+import type { BackupDependencies } from '../session/dependencies';
 import type { ShareService } from './types';
 
 /** The server keeps only the hash of a share's token, so the phone keeps the URL. */
