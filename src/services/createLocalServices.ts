@@ -62,7 +62,7 @@ export function createLocalServices(platform: Platform): LocalRuntime {
         await recording.service.stopRecording();
         await eraseUserRecordings(platform, userId);
         await settings.eraseUserSettings(userId);
-        recording.publishReports();
+        await recording.eraseUserReports(userId);
         library.service.notifyChange();
         await library.service.refreshUsage();
       },

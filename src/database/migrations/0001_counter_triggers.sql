@@ -68,7 +68,7 @@ CREATE TRIGGER segments_count_delete AFTER DELETE ON segments BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER segments_count_pruned_before_backup AFTER UPDATE OF state ON segments
-WHEN OLD.state = 'sealed' AND NEW.state = 'pruned' AND OLD.uploadState <> 'uploaded' BEGIN
+WHEN OLD.state = 'sealed' AND NEW.state = 'pruned' AND OLD.uploadState IN ('queued', 'uploading', 'failed') BEGIN
   UPDATE user_totals SET prunedBeforeBackupCount = prunedBeforeBackupCount + 1
   WHERE userId = NEW.userId;
 END;

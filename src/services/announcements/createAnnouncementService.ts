@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { getErrorCode, ServiceError } from '../api/errors';
 import { announcementListSchema } from '../api/replySchemas';
 import { reportFailure } from '../api/reportFailure';
-import type { BackupDependencies, SessionContext } from '../auth/dependencies';
-import { SyncJob } from '../auth/SyncJob';
+import type { BackupDependencies, SessionContext } from '../session/dependencies';
+import { SyncJob } from '../session/SyncJob';
 import type { Announcement, AnnouncementService, AnnouncementState } from './types';
 
 const CACHE_NAME = 'announcements';

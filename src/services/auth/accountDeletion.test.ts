@@ -84,6 +84,31 @@ describe('deleting the account', () => {
     expect(app.platform.files.listFiles('recordings')).toEqual([]);
   });
 
+  it('finishes on a try after a relaunch when the reply was lost', async () => {
+    const { app } = await launchWithTrip(1);
+    app.api.failOnCall('deleteAccount', 1);
+    await expect(app.auth.deleteAccount(PASSWORD_PROOF)).rejects.toThrow();
+    const { token } = await app.api.signIn(TEST_CREDENTIALS);
+    await app.api.withToken(token).deleteAccount(TEST_CREDENTIALS);
+
+    await (await relaunchApp(app)).auth.deleteAccount(PASSWORD_PROOF);
+
+    expect(app.platform.files.listFiles('recordings')).toEqual([]);
+  });
+
+  it('keeps everything when the account was seen to outlive a failed try', async () => {
+    const { app } = await launchWithTrip(1);
+    app.api.failOnCall('deleteAccount', 1);
+    await expect(app.auth.deleteAccount(PASSWORD_PROOF)).rejects.toThrow();
+    await app.platform.clock.advanceTime(120_000);
+    app.api.accounts.revokeSessions();
+
+    const attempt = app.auth.deleteAccount({ provider: 'email', password: 'wrong' });
+
+    await expect(attempt).rejects.toMatchObject({ code: 'session_expired' });
+    expect(listTrips(app)).toHaveLength(1);
+  });
+
   it('does not take a revoked session for a deleted account', async () => {
     const { app } = await launchWithTrip(1);
     app.api.failOnCall('deleteAccount', 1);
@@ -106,7 +131,7 @@ describe('deleting the account', () => {
 
   it('finishes at the next launch when the app is killed while erasing', async () => {
     const { app } = await launchWithTrip(2);
-    app.process.killAfterSteps(2);
+    app.process.killAfterSteps(4);
     void app.auth.deleteAccount(PASSWORD_PROOF);
     await settleWork(app);
 

@@ -1,7 +1,7 @@
 import { deleteTemporaryFiles } from '../backup/temporaryFiles';
+import type { BackupDependencies } from '../session/dependencies';
+import { UserStorage } from '../session/UserStorage';
 import type { AccountBridge } from '../types';
-import type { BackupDependencies } from './dependencies';
-import { UserStorage } from './UserStorage';
 
 /** Holds the id of a deleted account until all of its data has left the phone. */
 const PENDING_ERASURE_KEY = 'pendingErasure';

@@ -1,12 +1,13 @@
-import { getErrorCode, isProblem, ServiceError } from '../api/errors';
+import { ServiceError } from '../api/errors';
 import { reportFailure } from '../api/reportFailure';
-import type { Api, Schemas } from '../api/types';
+import type { Api } from '../api/types';
+import type { BackupDependencies } from '../session/dependencies';
+import { SyncJob } from '../session/SyncJob';
+import type { UserSession } from '../session/UserSession';
 import type { AccountBridge } from '../types';
 import { eraseAccount } from './accountErasure';
-import type { BackupDependencies } from './dependencies';
-import { SyncJob } from './SyncJob';
+import { DeletionRequest } from './DeletionRequest';
 import type { AuthService } from './types';
-import type { UserSession } from './UserSession';
 
 /** The account's locale selects the language of password reset mail. */
 function startLocaleSync(
@@ -32,7 +33,9 @@ export function createAuthService(
   const { platform, settings, sessions, recording } = dependencies;
   const getLocale = () => settings.settings$.peek().locale;
 
-  const unconfirmedDeletions = new WeakSet<UserSession>();
+  const deletionRequests = sessions.createPerSession(
+    (session) => new DeletionRequest(api, session, platform),
+  );
 
   sessions.addSessionListener((session) => startLocaleSync(dependencies, session));
 
@@ -47,33 +50,6 @@ export function createAuthService(
     });
     if (idToken === null) throw new ServiceError('google_cancelled', 'the prompt was closed');
     return idToken;
-  }
-
-  /** A deletion whose reply was lost shows on the next try as a session that no longer exists. */
-  async function requestDeletion(session: UserSession, proof: Schemas['Reauthentication']) {
-    try {
-      await session.sendRequest((sessionApi) => sessionApi.deleteAccount(proof));
-    } catch (error) {
-      const code = getErrorCode(error);
-      if (code === 'network_unavailable' || code === 'server_unavailable') {
-        unconfirmedDeletions.add(session);
-      }
-      const isRepeated = unconfirmedDeletions.has(session);
-      if (code !== 'session_expired' || !isRepeated || (await canSignIn(proof))) throw error;
-    }
-  }
-
-  /** Tells a deleted account from a revoked session. A Google sign-in would create the account. */
-  async function canSignIn({ password }: Schemas['Reauthentication']): Promise<boolean> {
-    const email = sessions.user$.peek()?.email;
-    if (email === undefined || password === undefined) return false;
-    try {
-      await api.signIn({ email, password });
-      return true;
-    } catch (error) {
-      if (isProblem(error, 'invalid_credentials')) return false;
-      throw error;
-    }
   }
 
   return {
@@ -112,13 +88,15 @@ export function createAuthService(
     },
 
     async deleteAccount(reauthentication) {
-      const session = sessions.requireSession();
+      const { userId } = sessions.requireSession();
+      const request = deletionRequests.requireValue();
+      const email = sessions.user$.peek()?.email ?? '';
       const proof =
         reauthentication.provider === 'email'
           ? { password: reauthentication.password }
           : { idToken: await requestGoogleIdToken() };
-      await requestDeletion(session, proof);
-      await eraseAccount(dependencies, bridge, session.userId);
+      await request.sendRequest(email, proof);
+      await eraseAccount(dependencies, bridge, userId);
     },
   };
 }

@@ -1,16 +1,15 @@
 import type { Observable } from '@legendapp/state';
 import { z } from 'zod';
 
-import type { Unsubscribe } from '../../types/domain';
-import { getErrorCode } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
-import type { SessionOrigin } from '../auth/SessionManager';
-import { SyncJob } from '../auth/SyncJob';
 import { sendUnsentLinks } from '../receipts/linkSync';
+import type { SessionContext } from '../session/dependencies';
+import type { SessionOrigin } from '../session/SessionManager';
+import { SyncJob } from '../session/SyncJob';
+import { Timeout } from '../Timeout';
 import { markRemovedFromBackup } from './backupRecords';
 import { sendPendingDeletions } from './deletionSync';
-import { importSegments } from './importSegments';
 import { sendPendingMetadata, sendUnlinkedProtections } from './metadataSync';
+import { TripImport } from './TripImport';
 import type { BackupCleanupResult, BackupUsage, ImportState } from './types';
 
 const NEARLY_FULL_FRACTION = 0.8;
@@ -23,38 +22,35 @@ const usageSchema = z.object({
   isNearlyFull: z.boolean(),
 });
 
-const IMPORT_NAME = 'import';
-const importProgressSchema = z.object({ isComplete: z.boolean(), cursor: z.string().optional() });
-
 /** One session's background jobs that keep the backup and the phone's records in step. */
 export class BackupSync {
+  readonly tripImport: TripImport;
   readonly usageJob: SyncJob;
   private readonly changeJob: SyncJob;
-  private readonly importJob: SyncJob;
   private readonly retentionJob: SyncJob;
-  private importProgress: z.infer<typeof importProgressSchema> = { isComplete: false };
-  private cancelRetentionTimer: Unsubscribe | undefined;
+  private readonly retentionTimeout: Timeout;
 
   constructor(
     private readonly context: SessionContext,
     private readonly usage$: Observable<BackupUsage | null>,
-    private readonly importState$: Observable<ImportState>,
+    importState$: Observable<ImportState>,
   ) {
     const createJob = (name: string, run: () => Promise<void>) =>
       new SyncJob(name, context.session, context.platform, run);
     this.usageJob = createJob('refreshing the backup usage', () => this.fetchUsage());
     this.changeJob = createJob('sending segment changes', () => this.sendChanges());
-    this.importJob = createJob('importing trips', () => this.importPages());
+    this.tripImport = new TripImport(context, importState$);
     this.retentionJob = createJob('applying the retention rule', () => this.applyRetention());
+    this.retentionTimeout = new Timeout(context.platform.clock, RETENTION_INTERVAL_MS, () =>
+      this.retentionJob.requestRun(),
+    );
   }
 
   async start(origin: SessionOrigin): Promise<void> {
     const { session, segments, settings } = this.context;
-    if (origin === 'sign_in') await session.storage.removeValue(IMPORT_NAME);
-    const progress = await session.storage.readValue(IMPORT_NAME, importProgressSchema);
+    await this.tripImport.start(origin);
     const usage = await session.storage.readValue(USAGE_NAME, usageSchema);
     if (session.isClosed) return;
-    if (progress) this.importProgress = progress;
     this.usage$.set(usage);
 
     session.addCleanup(segments.revision$.onChange(() => this.changeJob.requestRun()));
@@ -63,18 +59,12 @@ export class BackupSync {
       settings.settings$.backupRetentionDays.onChange(() => this.retentionJob.requestRun()),
     );
     session.addCleanup(() => {
-      this.cancelRetentionTimer?.();
+      this.retentionTimeout.cancel();
       this.usage$.set(null);
-      this.importState$.set({ status: 'idle' });
     });
-    for (const job of [this.usageJob, this.changeJob, this.importJob, this.retentionJob]) {
+    for (const job of [this.usageJob, this.changeJob, this.retentionJob]) {
       job.requestRun();
     }
-  }
-
-  importTrips(): Promise<void> {
-    if (this.importProgress.isComplete) this.importProgress = { isComplete: false };
-    return this.importJob.runNow();
   }
 
   async flushChanges(): Promise<void> {
@@ -86,12 +76,14 @@ export class BackupSync {
     // The server spares only what it knows to be protected.
     await this.flushChanges();
     await sendUnlinkedProtections(this.context);
-    const { segmentIds, freedBytes } = await this.context.session.sendRequest((api) =>
-      api.deleteUnprotectedSegments(olderThanDays),
-    );
-    markRemovedFromBackup(this.context, segmentIds);
-    this.usageJob.requestRun();
-    return { segmentCount: segmentIds.length, freedBytes };
+    return this.tripImport.runBackupChange(async () => {
+      const { segmentIds, freedBytes } = await this.context.session.sendRequest((api) =>
+        api.deleteUnprotectedSegments(olderThanDays),
+      );
+      markRemovedFromBackup(this.context, segmentIds);
+      this.usageJob.requestRun();
+      return { segmentCount: segmentIds.length, freedBytes };
+    });
   }
 
   private async fetchUsage(): Promise<void> {
@@ -108,37 +100,11 @@ export class BackupSync {
     await sendPendingMetadata(this.context);
   }
 
-  private async importPages(): Promise<void> {
-    const { session } = this.context;
-    try {
-      while (!this.importProgress.isComplete) {
-        this.importState$.set({ status: 'importing' });
-        const { cursor } = this.importProgress;
-        const page = await session.sendRequest((api) => api.listSegments({ cursor }));
-        importSegments(this.context, page.segments);
-        this.importProgress = {
-          isComplete: page.nextCursor === null,
-          cursor: page.nextCursor ?? undefined,
-        };
-        await session.storage.writeValue(IMPORT_NAME, this.importProgress);
-      }
-      this.importState$.set({ status: 'idle' });
-    } catch (error) {
-      const errorCode = getErrorCode(error);
-      if (!session.isClosed) this.importState$.set({ status: 'failed', errorCode });
-      throw error;
-    }
-  }
-
   private async applyRetention(): Promise<void> {
-    const { platform, settings } = this.context;
-    const { backupRetentionDays } = settings.settings$.peek();
-    this.cancelRetentionTimer?.();
+    const { backupRetentionDays } = this.context.settings.settings$.peek();
+    this.retentionTimeout.cancel();
     if (backupRetentionDays === null) return;
     await this.deleteUnprotected(backupRetentionDays);
-    this.cancelRetentionTimer = platform.clock.scheduleTimeout(
-      () => this.retentionJob.requestRun(),
-      RETENTION_INTERVAL_MS,
-    );
+    this.retentionTimeout.restart();
   }
 }

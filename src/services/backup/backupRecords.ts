@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { segments } from '../../database/schema';
-import type { SessionContext } from '../auth/dependencies';
+import type { SessionContext } from '../session/dependencies';
 
 /** Records that the server no longer has these videos, so that no screen calls them backed up. */
 export function markRemovedFromBackup(context: SessionContext, segmentIds: readonly string[]) {

@@ -107,6 +107,49 @@ describe('deleting from the backup', () => {
     expect(app.api.backup.getUsedBytes(userId)).toBe(3000);
   });
 
+  it('learns of a clean-up whose reply was lost', async () => {
+    const { app, userId, segmentIds, getUploadStates } = await launchWithTrip(1);
+    app.api.failOnCall('deleteUnprotectedSegments', 1);
+    app.api.backup.deleteContent(userId, segmentIds[0]);
+
+    await expect(app.backup.deleteUnprotected(7)).rejects.toThrow();
+    await settleWork(app);
+
+    expect(getUploadStates()).toEqual(['none']);
+  });
+
+  it('learns of a clean-up during which the app was killed', async () => {
+    const { app, userId, segmentIds, getUploadStates } = await launchWithTrip(1);
+    app.api.holdCall('deleteUnprotectedSegments', 1);
+    app.backup.deleteUnprotected(7).catch(() => {});
+    await settleWork(app);
+    app.api.backup.deleteContent(userId, segmentIds[0]);
+
+    await relaunchApp(app);
+
+    expect(getUploadStates()).toEqual(['none']);
+  });
+
+  it('learns on a refresh that another phone has deleted the backup', async () => {
+    const { app, userId, segmentIds, getUploadStates } = await launchWithTrip(2);
+    app.api.backup.deleteContent(userId, segmentIds[0]);
+
+    await app.backup.importTrips();
+
+    expect(getUploadStates()).toEqual(['none', 'uploaded']);
+  });
+
+  it('does not count a removed backup as pruned before its upload', async () => {
+    const { app } = await launchWithTrip(2);
+    await app.platform.clock.advanceTime(8 * DAY_MS);
+    await app.backup.deleteUnprotected(7);
+    app.platform.files.setFreeBytes(300 * 2 ** 20);
+
+    await recordTrip(app, 10_000);
+
+    expect(app.uploads.summary$.peek().prunedBeforeBackupCount).toBe(0);
+  });
+
   it('applies the standing rule once a segment is old enough', async () => {
     const { app, getUploadStates } = await launchWithTrip(1);
     await app.settings.updateSettings({ backupRetentionDays: 7 });

@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
 
-import type { BackupDependencies } from '../auth/dependencies';
+import type { BackupDependencies } from '../session/dependencies';
 import { BackupSync } from './BackupSync';
 import { restoreSegments } from './restoreSegments';
 import type { BackupService, BackupUsage, ImportState } from './types';
@@ -17,7 +17,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
     usage$,
     importState$,
     refreshUsage: async () => requireSync().usageJob.runNow(),
-    importTrips: async () => requireSync().importTrips(),
+    importTrips: async () => requireSync().tripImport.importTrips(),
     flushChanges: async () => requireSync().flushChanges(),
     deleteUnprotected: async (olderThanDays) => requireSync().deleteUnprotected(olderThanDays),
 

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { segments } from '../../database/schema';
 import { isProblem } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
+import type { SessionContext } from '../session/dependencies';
 
 /** Sends the deletions that the driver chose, possibly offline. Resolves to their count. */
 export async function sendPendingDeletions({ platform, session }: SessionContext): Promise<number> {

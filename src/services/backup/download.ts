@@ -1,7 +1,7 @@
 import type { Segment } from '../../database/schema';
 import type { GpsSample } from '../../evidence';
 import { isProblem, ServiceError } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
+import type { SessionContext } from '../session/dependencies';
 import { markRemovedFromBackup } from './backupRecords';
 import { runWrite } from './temporaryFiles';
 

@@ -10,10 +10,11 @@ import {
 } from '../../database/schema';
 import { formatEvidenceTime, getSegmentRange } from '../../evidence';
 import type { Schemas } from '../api/types';
-import type { SessionContext } from '../auth/dependencies';
 import type { Database } from '../platform';
 import { findSegment } from '../segments/queries';
 import { rebuildTripRoute } from '../segments/tripRoute';
+import type { SessionContext } from '../session/dependencies';
+import { markRemovedFromBackup } from './backupRecords';
 
 type BackupSegment = Schemas['BackupSegment'];
 
@@ -96,7 +97,7 @@ function importImpacts(database: Database, userId: string, { link, metadata }: B
   }
 }
 
-/** Stores one page of the backup's listing, except chains that this installation recorded. */
+/** Stores one page of the listing. Of this installation's own chains it takes only deletions. */
 export function importSegments(context: SessionContext, entries: BackupSegment[]): void {
   const { database, clock } = context.platform;
   const { userId } = context.session;
@@ -107,6 +108,13 @@ export function importSegments(context: SessionContext, entries: BackupSegment[]
     .where(and(inArray(chains.id, chainIds), eq(chains.origin, 'local')))
     .all()
     .map(({ id }) => id);
+  const removedIds = entries
+    .filter(
+      ({ chainId, contentState }) => localChainIds.includes(chainId) && contentState === 'deleted',
+    )
+    .map(({ link }) => link.id);
+  if (removedIds.length > 0) markRemovedFromBackup(context, removedIds);
+
   const imported = entries.filter(({ chainId }) => !localChainIds.includes(chainId));
   if (imported.length === 0) return;
 

@@ -3,10 +3,10 @@ import { and, eq, gte, isNotNull, isNull, lte, notInArray, sql } from 'drizzle-o
 import { gpsTracks, impactEvents, segments, type Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
-import type { SessionContext } from '../auth/dependencies';
 import { sendChainLinks } from '../receipts/linkSync';
 import { reportError } from '../reportError';
 import { findTrip } from '../segments/queries';
+import type { SessionContext } from '../session/dependencies';
 import { markRemovedFromBackup } from './backupRecords';
 
 /** A segment's metadata waits for its link, and for the start of its video's upload. */

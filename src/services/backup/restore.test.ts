@@ -6,8 +6,10 @@ import {
   signInOnNewPhone,
   switchNetwork,
 } from '../../../dev/fakes/backupFixtures';
+import { createTestPlatform } from '../../../dev/fakes/createTestPlatform';
 import { createTestServices } from '../../../dev/fakes/createTestServices';
 import { recordTrip } from '../../../dev/fakes/recordTrip';
+import { gpsTracks } from '../../database/schema';
 
 const verifyAll = (app) => app.verification.verifyRecordings('all');
 
@@ -56,6 +58,18 @@ describe('a new phone', () => {
     expect(newApp.segments.getSegments({ tripId })).toMatchObject([
       { state: 'pruned', uploadState: 'uploaded', sizeBytes: 3000 },
     ]);
+  });
+
+  it('ignores the chain head that an earlier installation left in secure storage', async () => {
+    const { app, tripId } = await launchWithTrip(1);
+    await switchNetwork(app, 'none');
+    await recordTrip(app, 10_000);
+    app.dispose();
+    const platform = { ...(await createTestPlatform()), secureStore: app.platform.secureStore };
+
+    const reinstalled = await createTestServices({ platform, api: app.api });
+
+    expect((await reinstalled.verification.verifyRecordings({ tripId })).status).toBe('pruned');
   });
 
   it('records on a chain of its own', async () => {
@@ -116,6 +130,16 @@ describe('restoring a segment', () => {
     await app.backup.restoreSegments(segmentIds);
 
     expect(app.segments.getTripDetail(tripId).segments[0].gpsSamples).toHaveLength(30);
+  });
+
+  it('replaces modified GPS samples', async () => {
+    const { app, segmentIds } = await launchWithTrip(1);
+    app.platform.database.update(gpsTracks).set({ samples: [] }).run();
+    await verifyAll(app);
+
+    await app.backup.restoreSegments(segmentIds);
+
+    expect((await verifyAll(app)).status).toBe('intact');
   });
 
   it('protects it', async () => {

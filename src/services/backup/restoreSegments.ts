@@ -2,7 +2,7 @@ import type { Segment } from '../../database/schema';
 import type { GpsSample } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
 import { ServiceError, throwIfCancelled } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
+import type { SessionContext } from '../session/dependencies';
 import { downloadGpsSamples, downloadSegment } from './download';
 import { checkFreeSpace, RESTORE_DIRECTORY } from './temporaryFiles';
 
@@ -12,15 +12,17 @@ function requireBackedUpSegment(context: SessionContext, segmentId: string): Seg
   throw new ServiceError('not_in_backup', `segment ${segmentId} has no completed upload`);
 }
 
-/** Deleting a segment from the phone also removed its samples. */
-async function downloadDeletedSamples(
+/** A deleted segment has no samples, and those of a modified one may be what was changed. */
+async function downloadLostSamples(
   context: SessionContext,
   segments: Segment[],
   signal: AbortSignal,
 ): Promise<Map<string, GpsSample[]>> {
-  const deleted = segments.filter(({ state }) => state === 'deleted');
+  const affected = segments.filter(
+    ({ state, verifiedStatus }) => state === 'deleted' || verifiedStatus === 'modified',
+  );
   const entries: [string, GpsSample[]][] = [];
-  for (const tripId of new Set(deleted.map((segment) => segment.tripId))) {
+  for (const tripId of new Set(affected.map((segment) => segment.tripId))) {
     entries.push(...(await downloadGpsSamples(context, tripId, signal)));
   }
   return new Map(entries);
@@ -37,7 +39,7 @@ export async function restoreSegments(
   const segments = segmentIds.map((segmentId) => requireBackedUpSegment(context, segmentId));
   const total = segments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   await checkFreeSpace(files, total);
-  const samplesById = await downloadDeletedSamples(context, segments, signal);
+  const samplesById = await downloadLostSamples(context, segments, signal);
 
   let restoredBytes = 0;
   for (const segment of segments) {

@@ -31,7 +31,7 @@ export interface BackupService {
   readonly usage$: ObservableReadable<BackupUsage | null>;
   readonly importState$: ObservableReadable<ImportState>;
   refreshUsage(): Promise<void>;
-  /** Lists the backup again and adds the trips that this phone does not know. */
+  /** Lists the backup again: adds other phones' trips, and learns what they have deleted. */
   importTrips(): Promise<void>;
   /** Resolves when the server knows every link, queued deletion and metadata change. */
   flushChanges(): Promise<void>;

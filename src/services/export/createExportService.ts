@@ -8,9 +8,9 @@ import {
 } from '../../evidence';
 import type { Unsubscribe } from '../../types/domain';
 import { ServiceError, throwIfCancelled } from '../api/errors';
-import type { BackupDependencies, SessionContext } from '../auth/dependencies';
 import { checkFreeSpace, EXPORT_DIRECTORY, runWrite } from '../backup/temporaryFiles';
 import { reportError } from '../reportError';
+import type { BackupDependencies, SessionContext } from '../session/dependencies';
 import { getExportChoices, getRangeDetail, summarizeRange, sumSizeBytes } from './exportRanges';
 import { planBundle, type BundlePlan } from './planBundle';
 import type { ExportOptions, ExportRange, ExportService } from './types';

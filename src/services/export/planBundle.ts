@@ -11,11 +11,11 @@ import {
 } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
 import { reportFailure } from '../api/reportFailure';
-import type { SessionContext } from '../auth/dependencies';
 import { downloadGpsSamples } from '../backup/download';
 import { getLink } from '../receipts/getLink';
 import { sendUnsentLinks } from '../receipts/linkSync';
 import type { TripDetail } from '../segments/types';
+import type { SessionContext } from '../session/dependencies';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { checkRangeLength, findVideoSource, getRangeDetail } from './exportRanges';
 import type { ExportRange } from './types';

@@ -1,8 +1,8 @@
 import { BUNDLE_FILE_NAMES, buildChecksums, buildRouteGpx } from '../../evidence';
 import { throwIfCancelled } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
 import { downloadSegment } from '../backup/download';
 import { runWrite } from '../backup/temporaryFiles';
+import type { SessionContext } from '../session/dependencies';
 import { buildReadme } from './buildReadme';
 import type { BundlePlan, BundleVideo } from './planBundle';
 import type { ExportPhase } from './types';

@@ -37,6 +37,6 @@ export interface Archiver {
 }
 
 export interface Thumbnailer {
-  /** Writes a small JPEG of a frame near the start of the video. */
+  /** Writes a JPEG of a frame near the start of the video. */
   createThumbnail(videoPath: string, thumbnailPath: string): Promise<void>;
 }

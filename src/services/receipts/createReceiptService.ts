@@ -8,9 +8,9 @@ import {
   receiptKeysSchema,
   type ReceiptKey,
 } from '../../evidence';
-import type { BackupDependencies, SessionContext } from '../auth/dependencies';
-import { readJson } from '../auth/readJson';
-import { SyncJob } from '../auth/SyncJob';
+import { readJson } from '../readJson';
+import type { BackupDependencies, SessionContext } from '../session/dependencies';
+import { SyncJob } from '../session/SyncJob';
 import { sendUnsentLinks } from './linkSync';
 import type { ReceiptService } from './types';
 

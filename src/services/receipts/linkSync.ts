@@ -3,9 +3,9 @@ import { and, asc, eq, gte, isNull } from 'drizzle-orm';
 import { chains, segments, type Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
-import type { SessionContext } from '../auth/dependencies';
 import type { Database } from '../platform';
 import { oneMoreMetadataChange } from '../segments/queries';
+import type { SessionContext } from '../session/dependencies';
 import { getLink } from './getLink';
 
 const MAX_BATCH_SIZE = 500;

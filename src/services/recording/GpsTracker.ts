@@ -2,7 +2,7 @@ import { observable, type Observable } from '@legendapp/state';
 
 import type { Unsubscribe } from '../../types/domain';
 import type { LocationFix, PermissionStatus, Platform } from '../platform';
-import { Timeout } from './Timeout';
+import { Timeout } from '../Timeout';
 import type { GpsState } from './types';
 
 const FIX_TIMEOUT_MS = 5000;

@@ -8,10 +8,10 @@ import type { SegmentLibrary } from '../segments/createSegmentsService';
 import { MIN_FREE_BYTES } from '../segments/loopCapacity';
 import { getRecordingDirectory } from '../segments/paths';
 import type { Settings } from '../settings/types';
+import { Timeout } from '../Timeout';
 import type { GpsTracker } from './GpsTracker';
 import type { RecordingAlerts } from './RecordingAlerts';
 import type { Sealer } from './Sealer';
-import { Timeout } from './Timeout';
 import { TripWriter } from './TripWriter';
 import {
   SEGMENT_DURATION_MS,
@@ -21,8 +21,13 @@ import {
 } from './types';
 
 const STALL_TIMEOUT_MS = 8000;
+/** How long a reported stall may last before the recorder is restarted. */
+const RESTART_DELAY_MS = 12_000;
 /** The recorder's own limit is a backstop, below the one that is checked after pruning. */
 const RECORDER_MIN_FREE_BYTES = MIN_FREE_BYTES / 2;
+
+/** `stalled` asks for a new session. */
+type EndReason = RecorderStopReason | 'stalled';
 
 interface SessionDependencies {
   platform: Platform;
@@ -38,20 +43,24 @@ interface SessionDependencies {
 /** One run of the recorder, from its start to its `stopped` event. */
 export class RecordingSession {
   private readonly stallTimeout: Timeout;
+  private readonly restartTimeout: Timeout;
   private writer: TripWriter | null = null;
   private unsubscribeFromRecorder: Unsubscribe | undefined;
-  private stopReason: RecorderStopReason | null = null;
-  private resolveEnd: (reason: RecorderStopReason) => void = () => {};
+  private stopReason: EndReason | null = null;
+  private resolveEnd: (reason: EndReason) => void = () => {};
 
   /** Resolves when the recorder has stopped. Files may still be waiting for their seal. */
-  readonly ended = new Promise<RecorderStopReason>((resolve) => (this.resolveEnd = resolve));
+  readonly ended = new Promise<EndReason>((resolve) => (this.resolveEnd = resolve));
 
   constructor(
     private readonly dependencies: SessionDependencies,
     private readonly recording: OpenRecording,
+    /** False after a restart until a file is complete, so a dead camera causes no restart loop. */
+    private canRestart: boolean,
   ) {
-    const { platform } = dependencies;
-    this.stallTimeout = new Timeout(platform.clock, STALL_TIMEOUT_MS, () => this.setStalled(true));
+    const { clock } = dependencies.platform;
+    this.stallTimeout = new Timeout(clock, STALL_TIMEOUT_MS, () => this.setStalled(true));
+    this.restartTimeout = new Timeout(clock, RESTART_DELAY_MS, () => this.requestRestart());
   }
 
   async start(isLocationEnabled: boolean): Promise<void> {
@@ -80,7 +89,7 @@ export class RecordingSession {
   }
 
   /** The first reason wins. Wait for `ended` to know when the recorder has stopped. */
-  requestStop(reason: RecorderStopReason): void {
+  requestStop(reason: EndReason): void {
     if (this.stopReason) return;
     this.stopReason = reason;
     this.stallTimeout.cancel();
@@ -101,6 +110,7 @@ export class RecordingSession {
   dispose(): void {
     this.unsubscribeFromRecorder?.();
     this.stallTimeout.cancel();
+    this.restartTimeout.cancel();
     this.writer = null;
   }
 
@@ -120,6 +130,7 @@ export class RecordingSession {
         return this.startSegment(writer, event.fileIndex, event.elapsedMs);
       case 'segmentClosed':
         writer.closeSegment(event.fileIndex, event.durationMs, event.hasAudio);
+        this.canRestart = true;
         return void this.sealAndPrune();
       case 'location': {
         const fix = writer.addLocation(event.elapsedMs, event.fix);
@@ -209,8 +220,17 @@ export class RecordingSession {
     const { state$, alerts } = this.dependencies;
     if (isStalled === state$.isStalled.peek()) return;
     state$.isStalled.set(isStalled);
-    if (isStalled) alerts.showProblem('stalled');
-    else alerts.clearProblem();
+    if (!isStalled) return alerts.clearProblem();
+    alerts.showProblem('stalled');
+    this.restartTimeout.restart();
+  }
+
+  /** A driver cannot touch the phone, but the OS opens the camera only for an app on screen. */
+  private requestRestart(): void {
+    const { state$, platform } = this.dependencies;
+    if (!state$.isStalled.peek() || !this.canRestart) return;
+    if (platform.appState.getValue() === 'foreground') this.requestStop('stalled');
+    else this.restartTimeout.restart();
   }
 
   private endSession(recorderReason: RecorderStopReason): void {

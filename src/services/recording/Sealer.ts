@@ -7,6 +7,7 @@ import { reportError } from '../reportError';
 import type { SegmentLibrary } from '../segments/createSegmentsService';
 import { getRecordedFilePath } from '../segments/paths';
 import { findLastSegment, findTrip } from '../segments/queries';
+import { deleteUnusedDirectory } from '../segments/recordingDirectories';
 import { advanceChainHead } from '../verification/chainHead';
 import {
   addOpenSegment,
@@ -67,6 +68,7 @@ export class Sealer {
       }
       closeRecording(database, recording);
       this.library.service.notifyChange();
+      await deleteUnusedDirectory(this.platform, recording);
     });
   }
 

@@ -136,6 +136,16 @@ describe('automatic start', () => {
     expect(app.recording.state$.phase.peek()).toBe(phase);
   });
 
+  it('waits until the driver knows that the app must stay on screen', async () => {
+    const app = await relaunchWith(true);
+    app.process.kill();
+    app.platform.recorder.canRecordInBackground = false;
+
+    const relaunched = await launchLocalServices(app.platform);
+
+    expect(relaunched.recording.state$.phase.peek()).toBe('idle');
+  });
+
   it.each([
     { absenceMs: 60_000, phase: 'idle' },
     { absenceMs: 600_000, phase: 'recording' },

@@ -8,13 +8,14 @@ import type { Platform } from '../platform';
 import { reportError } from '../reportError';
 import type { SegmentLibrary } from '../segments/createSegmentsService';
 import type { Settings } from '../settings/types';
+import { Timeout } from '../Timeout';
 import { GpsTracker } from './GpsTracker';
 import { openRecording } from './journal';
 import { RecordingAlerts } from './RecordingAlerts';
 import { RecordingSession } from './RecordingSession';
 import { recoverRecordings } from './recovery';
+import { RecoveryReportStore } from './RecoveryReportStore';
 import { Sealer } from './Sealer';
-import { Timeout } from './Timeout';
 import { applyImpactDecision, findTripSummary, markTripReviewed } from './tripSummary';
 import type {
   ProtectionNotice,
@@ -63,8 +64,9 @@ export function createRecordingService(dependencies: RecordingDependencies) {
   const alerts = new RecordingAlerts(platform.notifier, i18n);
   const gpsTracker = new GpsTracker(platform, permissions$.location, isRecording);
   const noticeTimeout = new Timeout(clock, NOTICE_DURATION_MS, () => protectionNotice$.set(null));
-  let recoveryReports = new Map<string, RecoveryReport>();
+  const recoveryReports = new RecoveryReportStore(platform.keyValueStore);
   let session: RecordingSession | null = null;
+  let isStopRequested = false;
   let started: Promise<void> = Promise.resolve();
   let finished: Promise<void> = Promise.resolve();
 
@@ -83,7 +85,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
   function publishReports(): void {
     const userId = userId$.peek();
     tripSummary$.set(userId ? findTripSummary(database, userId) : null);
-    recoveryReport$.set(recoveryReports.get(userId ?? '') ?? null);
+    recoveryReport$.set(userId ? recoveryReports.findReport(userId) : null);
   }
 
   /** Seals what is left, tells the driver of a stop that they did not ask for, and goes idle. */
@@ -117,20 +119,26 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     return (await library.reclaimSpace(userId)) ? null : 'storage_full';
   }
 
-  async function startSession(recording: OpenRecording): Promise<void> {
+  async function startSession(recording: OpenRecording, isRestart: boolean): Promise<void> {
     const services = { platform, library, sealer, alerts, gpsTracker };
     session = new RecordingSession(
       { ...services, settings$, state$, showProtectionNotice },
       recording,
+      !isRestart,
     );
     await session.start(permissions$.location.peek() === 'granted');
-    finished = session.ended.then((reason) => {
+    finished = session.ended.then(async (reason) => {
       state$.phase.set('stopping');
-      return finishRecording(recording, reason === 'requested' ? null : reason);
+      const isDeliberate = reason === 'requested' || reason === 'stalled';
+      await finishRecording(recording, isDeliberate ? null : reason);
+      if (reason === 'stalled' && !isStopRequested && !isRecording()) {
+        started = beginRecording(recording.userId, { isRestart: true });
+      }
     });
   }
 
-  async function beginRecording(userId: string): Promise<void> {
+  async function beginRecording(userId: string, { isRestart = false } = {}): Promise<void> {
+    isStopRequested = false;
     state$.phase.set('starting');
     stopReason$.set(null);
     alerts.clearProblem();
@@ -141,7 +149,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
       const { camera, isAudioEnabled } = settings$.peek();
       const hasAudio = isAudioEnabled && permissions$.microphone.peek() === 'granted';
       recording = openRecording(platform, { userId, camera, isAudioEnabled: hasAudio });
-      await startSession(recording);
+      await startSession(recording, isRestart);
     } catch (error) {
       reportError('starting the recording', error);
       await finishRecording(recording, 'start_failed');
@@ -161,6 +169,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
       return started;
     },
     async stopRecording() {
+      isStopRequested = true;
       await started;
       session?.requestStop('requested');
       await finished;
@@ -184,17 +193,26 @@ export function createRecordingService(dependencies: RecordingDependencies) {
       if (!isRecording()) alerts.clearProblem();
     },
     dismissRecoveryReport() {
-      recoveryReports.delete(userId$.peek() ?? '');
+      void recoveryReports.removeReport(userId$.peek() ?? '');
       recoveryReport$.set(null);
+      // The process may have died while an alert said that recording would resume.
+      if (!isRecording()) alerts.clearProblem();
     },
   };
 
   function startAutomatically(): void {
-    const { isAutoStartEnabled, hasCompletedOnboarding } = settings$.peek();
-    const isCameraGranted = permissions$.camera.peek() === 'granted';
-    if (isAutoStartEnabled && hasCompletedOnboarding && isCameraGranted) {
-      void service.startRecording();
-    }
+    const { isAutoStartEnabled, hasCompletedOnboarding, hasSeenForegroundNotice } =
+      settings$.peek();
+    const isReady =
+      hasCompletedOnboarding &&
+      (recorder.canRecordInBackground || hasSeenForegroundNotice) &&
+      permissions$.camera.peek() === 'granted';
+    if (isAutoStartEnabled && isReady) void service.startRecording();
+  }
+
+  /** The alert of a dead process stays until the driver can see the recovery report instead. */
+  function withdrawStaleWatchdog(): void {
+    if (platform.appState.getValue() === 'foreground' && !isRecording()) alerts.cancelWatchdog();
   }
 
   function updateNotificationText(): void {
@@ -205,6 +223,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
   const subscriptions: Unsubscribe[] = [
     () => i18n.off('languageChanged', updateNotificationText),
     state$.phase.onChange(() => gpsTracker.updateWatch()),
+    platform.appState.subscribe(withdrawStaleWatchdog),
     userId$.onChange(() => {
       if (isRecording()) void service.stopRecording();
       stopReason$.set(null);
@@ -214,11 +233,16 @@ export function createRecordingService(dependencies: RecordingDependencies) {
 
   return {
     service,
-    publishReports,
+    /** Call it once the user's trips are erased. */
+    async eraseUserReports(userId: string): Promise<void> {
+      await recoveryReports.removeReport(userId);
+      publishReports();
+    },
     /** Seals what a crash left. Call it once at launch, before anything records. */
     async recoverAfterCrash(): Promise<void> {
-      alerts.cancelWatchdog();
-      recoveryReports = await recoverRecordings(database, sealer);
+      withdrawStaleWatchdog();
+      await recoveryReports.loadReports();
+      await recoveryReports.addReports(await recoverRecordings(database, sealer));
       publishReports();
     },
     enableAutoStart(): void {

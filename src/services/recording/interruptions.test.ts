@@ -110,6 +110,65 @@ describe('stall', () => {
     expect(app.recording.state$.isStalled.peek()).toBe(false);
     expect(notifier.getShownAlerts()).toEqual([]);
   });
+
+  it('seals the trip and restarts the recorder after 20 s', async () => {
+    const { app, tripId, recorder, clock } = await launchAndRecord(5000);
+
+    recorder.isStalled = true;
+    await clock.advanceTime(20_000);
+
+    expect(app.segments.getSegments({ tripId })).toMatchObject([{ state: 'sealed' }]);
+    expect(app.recording.state$.peek()).toMatchObject({ phase: 'recording', isStalled: false });
+  });
+
+  it('only alerts when the restarted recorder stalls again at once', async () => {
+    const { recorder, clock, notifier } = await launchAndRecord(5000);
+    const startRecording = vi.spyOn(recorder, 'startRecording');
+
+    recorder.isStalled = true;
+    await clock.advanceTime(80_000);
+
+    expect(startRecording).toHaveBeenCalledTimes(1);
+    expect(notifier.getShownAlerts()).toMatchObject([{ title: 'Not recording' }]);
+  });
+
+  it('restarts again once the restarted recorder has completed a segment', async () => {
+    const { recorder, clock } = await launchAndRecord(5000);
+    const startRecording = vi.spyOn(recorder, 'startRecording');
+
+    for (const isStalled of [true, false, false, true]) {
+      recorder.isStalled = isStalled;
+      await clock.advanceTime(20_000);
+    }
+
+    expect(startRecording).toHaveBeenCalledTimes(2);
+  });
+
+  it('restarts only once the app is on screen', async () => {
+    const { recorder, clock, appState } = await launchAndRecord(5000);
+    const startRecording = vi.spyOn(recorder, 'startRecording');
+    appState.setValue('background');
+    recorder.isStalled = true;
+    await clock.advanceTime(60_000);
+    expect(startRecording).not.toHaveBeenCalled();
+
+    appState.setValue('foreground');
+    await clock.advanceTime(20_000);
+
+    expect(startRecording).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays stopped when the driver stops during the restart', async () => {
+    const { app, recorder, clock } = await launchAndRecord(5000);
+    app.recording.state$.phase.onChange(({ value }) => {
+      if (value === 'stopping') void app.recording.stopRecording();
+    });
+
+    recorder.isStalled = true;
+    await clock.advanceTime(21_000);
+
+    expect(app.recording.state$.phase.peek()).toBe('idle');
+  });
 });
 
 describe('heat', () => {

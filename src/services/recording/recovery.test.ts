@@ -83,6 +83,7 @@ describe('recovery at launch', () => {
 
   it('seals the files that JavaScript never heard of', async () => {
     const { app, tripId } = await recordUntil(10_000);
+    app.platform.appState.setValue('background');
     app.platform.recorder.isEventDeliveryBlocked = true;
     await app.platform.clock.advanceTime(60_000);
 
@@ -138,6 +139,36 @@ describe('recovery at launch', () => {
     expect(relaunched.segments.getSegment(id).thumbnailPath).toMatch(/\.jpg$/);
   });
 
+  it('keeps the report for a later launch until the driver has seen it', async () => {
+    const { app, tripId } = await recordUntil(47_000);
+    const backgroundLaunch = await crashAndRelaunch(app);
+
+    const relaunched = await crashAndRelaunch(backgroundLaunch);
+
+    expect(relaunched.recording.recoveryReport$.peek()).toMatchObject({ tripId });
+  });
+
+  it('does not repeat a dismissed report', async () => {
+    const relaunched = await crashAndRelaunch((await recordUntil(47_000)).app);
+
+    relaunched.recording.dismissRecoveryReport();
+    await relaunched.platform.clock.advanceTime(0);
+
+    expect((await crashAndRelaunch(relaunched)).recording.recoveryReport$.peek()).toBeNull();
+  });
+
+  it('withdraws the pause alert of a dead process with the report', async () => {
+    const { app } = await recordUntil(47_000);
+    app.platform.recorder.simulateStatus({ interruption: 'camera_unavailable' });
+    await app.platform.clock.advanceTime(1000);
+    const relaunched = await crashAndRelaunch(app);
+
+    relaunched.recording.dismissRecoveryReport();
+    await app.platform.clock.advanceTime(0);
+
+    expect(app.platform.notifier.getShownAlerts()).toEqual([]);
+  });
+
   it('reports nothing after a clean stop', async () => {
     const app = await launchLocalServices();
     await recordTrip(app, 10_000);
@@ -160,6 +191,27 @@ describe('watchdog', () => {
     expect(app.platform.notifier.getShownAlerts()).toMatchObject([
       { title: 'Recording may have stopped' },
     ]);
+  });
+
+  it('still alerts when the OS launches the app in the background', async () => {
+    const { app } = await recordUntil(40_000);
+    app.platform.appState.setValue('background');
+
+    await crashAndRelaunch(app);
+    await app.platform.clock.advanceTime(90_000);
+
+    expect(app.platform.notifier.getShownAlerts()).toHaveLength(1);
+  });
+
+  it('is withdrawn when the driver opens the app', async () => {
+    const { app } = await recordUntil(40_000);
+    app.platform.appState.setValue('background');
+    await crashAndRelaunch(app);
+
+    app.platform.appState.setValue('foreground');
+    await app.platform.clock.advanceTime(90_000);
+
+    expect(app.platform.notifier.getShownAlerts()).toEqual([]);
   });
 
   it('stays silent during a recording and after Stop', async () => {

@@ -63,6 +63,7 @@ export interface RecordingService {
   gps$: Observable<GpsState>;
   protectionNotice$: Observable<ProtectionNotice | null>;
   stopReason$: Observable<StopReason | null>;
+  /** What recovery made of the last crash. It survives a restart until dismissed. */
   recoveryReport$: Observable<RecoveryReport | null>;
   /** The latest ended trip with impacts to review. It survives a restart until dismissed. */
   tripSummary$: Observable<TripSummary | null>;

@@ -15,7 +15,7 @@ function replaceSamples(database: Database, segment: Segment, samples: GpsSample
     .values({ segmentId: segment.id, samples })
     .onConflictDoUpdate({ target: gpsTracks.segmentId, set: { samples } })
     .run();
-  if (segment.state === 'deleted') rebuildTripRoute(database, segment.tripId);
+  rebuildTripRoute(database, segment.tripId);
 }
 
 export async function attachFile(

@@ -3,8 +3,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { gpsTracks, pendingFileDeletions, segments, type Segment } from '../../database/schema';
 import type { Database, Platform } from '../platform';
 import { reportError } from '../reportError';
-import { getThumbnailPath } from './paths';
+import { getThumbnailPath, listRecordingKeys } from './paths';
 import { oneMoreMetadataChange } from './queries';
+import { deleteUnusedDirectory } from './recordingDirectories';
 
 export type TombstoneTarget = Pick<Segment, 'id' | 'userId' | 'filePath'>;
 
@@ -23,9 +24,10 @@ export function cancelFileDeletion(database: Database, path: string): void {
 
 /** Removes scheduled files. One that cannot be removed stays scheduled for the next launch. */
 export async function deleteScheduledFiles(
-  { database, files }: Platform,
+  platform: Platform,
   paths: readonly string[],
 ): Promise<void> {
+  const { database, files } = platform;
   const deletedPaths: string[] = [];
   for (const path of paths) {
     try {
@@ -36,6 +38,9 @@ export async function deleteScheduledFiles(
     }
   }
   if (deletedPaths.length === 0) return;
+  for (const recording of listRecordingKeys(deletedPaths)) {
+    await deleteUnusedDirectory(platform, recording);
+  }
   const isDeleted = inArray(pendingFileDeletions.path, deletedPaths);
   database.delete(pendingFileDeletions).where(isDeleted).run();
 }
@@ -73,8 +78,9 @@ export function writeTombstones(
     })
     .where(inArray(segments.id, ids))
     .run();
-  if (state === 'deleted')
+  if (state === 'deleted') {
     database.delete(gpsTracks).where(inArray(gpsTracks.segmentId, ids)).run();
+  }
   scheduleFileDeletions(database, paths);
   return paths;
 }

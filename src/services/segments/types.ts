@@ -87,7 +87,7 @@ export interface SegmentsService {
   retainSegments(segmentIds: readonly string[]): Unsubscribe;
   /**
    * Moves a file whose hash the caller has checked into the library, as the segment's video.
-   * The segment becomes sealed and protected. `gpsSamples` restores those of a deleted segment.
+   * The segment becomes sealed and protected. `gpsSamples` replaces the stored ones.
    */
   attachRestoredFile(
     segmentId: string,

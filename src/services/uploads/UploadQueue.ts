@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Segment } from '../../database/schema';
 import type { Unsubscribe } from '../../types/domain';
 import { ServiceError } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
 import type { BackupUsage } from '../backup/types';
 import { reportError } from '../reportError';
+import type { SessionContext } from '../session/dependencies';
 import type { UploadItem, UploadSummary } from './types';
 import { UploadRecords } from './UploadRecords';
 import { UploadScheduler } from './UploadScheduler';
@@ -55,7 +55,7 @@ export class UploadQueue {
     session.addCleanup(platform.appState.subscribe(requestUpdate));
     session.addCleanup(this.backupUsage$.onChange(() => this.scheduler.endQuotaWait()));
     session.addCleanup(platform.network.subscribe(() => this.handleNetworkChange()));
-    session.addCleanup(() => this.unlockScreen());
+    session.addCleanup(() => this.allowScreenSleep());
     segments.notifyChange();
     this.updateQueue();
   }
@@ -88,7 +88,7 @@ export class UploadQueue {
   /** Pausing also withdraws every earlier Upload now. */
   async pauseAll(): Promise<void> {
     const forcedIds = this.tasks.listSegmentIds().filter((id) => this.tasks.getTask(id).isForced);
-    this.unlockScreen();
+    this.allowScreenSleep();
     await Promise.all([
       ...forcedIds.map((id) => this.tasks.updateTask(id, { isForced: false })),
       this.setPaused(true),
@@ -133,7 +133,7 @@ export class UploadQueue {
   }
 
   stopBackUpNow(): void {
-    this.unlockScreen();
+    this.allowScreenSleep();
     this.updateQueue();
   }
 
@@ -143,7 +143,7 @@ export class UploadQueue {
     const { pendingBytes, ...counts } = this.records.getTotals();
     if (counts.pendingCount === 0) {
       this.finishedBytes = 0;
-      this.unlockScreen();
+      this.allowScreenSleep();
     }
     const partialBytes = this.records
       .listUnfinished(this.tasks.listSegmentIds())
@@ -189,7 +189,7 @@ export class UploadQueue {
     await Promise.all(taskWrites);
   }
 
-  private unlockScreen(): void {
+  private allowScreenSleep(): void {
     this.releaseWakeLock?.();
     this.releaseWakeLock = null;
   }

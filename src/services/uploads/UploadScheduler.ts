@@ -1,8 +1,9 @@
 import type { Segment } from '../../database/schema';
 import type { Unsubscribe } from '../../types/domain';
 import { getErrorCode, isProblem, ServiceError } from '../api/errors';
-import type { SessionContext } from '../auth/dependencies';
 import { reportError } from '../reportError';
+import type { SessionContext } from '../session/dependencies';
+import { Timeout } from '../Timeout';
 import { LocalFileError, transferSegment } from './transferSegment';
 import { MAX_UPLOAD_ATTEMPTS, type UploadStatus } from './types';
 import type { UploadRecords } from './UploadRecords';
@@ -41,7 +42,7 @@ export class UploadScheduler {
   private quotaRefusal: QueueConditions['quotaRefusal'] = 'none';
   private consecutiveFailureCount = 0;
   private cancelRetryTimer: Unsubscribe | undefined;
-  private cancelQuotaTimer: Unsubscribe | undefined;
+  private readonly quotaTimeout: Timeout;
 
   constructor(
     private readonly context: SessionContext,
@@ -49,9 +50,12 @@ export class UploadScheduler {
     private readonly tasks: UploadTaskStore,
     private readonly listener: SchedulerListener,
   ) {
+    this.quotaTimeout = new Timeout(context.platform.clock, MAX_RETRY_DELAY_MS, () =>
+      this.endQuotaWait(),
+    );
     context.session.addCleanup(() => {
       this.cancelRetryTimer?.();
-      this.cancelQuotaTimer?.();
+      this.quotaTimeout.cancel();
     });
   }
 
@@ -104,7 +108,7 @@ export class UploadScheduler {
   }
 
   endQuotaWait(): void {
-    this.cancelQuotaTimer?.();
+    this.quotaTimeout.cancel();
     this.quotaRefusal = 'none';
     this.listener.onChange();
   }
@@ -187,8 +191,9 @@ export class UploadScheduler {
 
   private async recordFailure(segment: Segment, error: unknown, signal: AbortSignal) {
     const { id } = segment;
-    if (isProblem(error, 'segment_deleted'))
+    if (isProblem(error, 'segment_deleted')) {
       return this.records.changeState(id, 'uploading', 'none');
+    }
     if (isProblem(error, 'quota_exceeded')) this.startQuotaWait(segment);
     const isWait =
       signal.aborted ||
@@ -223,8 +228,6 @@ export class UploadScheduler {
     if (this.quotaRefusal !== 'all') this.quotaRefusal = isProtected ? 'all' : 'unprotected';
     // A stale id would exempt the segment from the wait.
     void this.tasks.updateTask(id, { uploadId: null, blocksDone: 0 });
-    this.cancelQuotaTimer?.();
-    const { clock } = this.context.platform;
-    this.cancelQuotaTimer = clock.scheduleTimeout(() => this.endQuotaWait(), MAX_RETRY_DELAY_MS);
+    this.quotaTimeout.restart();
   }
 }

@@ -1,7 +1,7 @@
 import { observable, type ObservableReadable } from '@legendapp/state';
 
-import type { BackupDependencies } from '../auth/dependencies';
 import type { BackupUsage } from '../backup/types';
+import type { BackupDependencies } from '../session/dependencies';
 import type { UploadService, UploadSummary } from './types';
 import { UploadQueue } from './UploadQueue';
 

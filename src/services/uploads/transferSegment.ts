@@ -1,8 +1,8 @@
 import type { Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas, SessionApi } from '../api/types';
-import type { SessionContext } from '../auth/dependencies';
 import type { FileStore } from '../platform';
+import type { SessionContext } from '../session/dependencies';
 
 /** The local file cannot yield the sealed bytes, so no retry can succeed. */
 export class LocalFileError extends Error {

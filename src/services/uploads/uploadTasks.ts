@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { reportFailure } from '../api/reportFailure';
-import type { UserStorage } from '../auth/UserStorage';
+import type { UserStorage } from '../session/UserStorage';
 import { UPLOAD_ERROR_CODES } from './types';
 
 const NAME_PREFIX = 'upload.';

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { throwIfCancelled } from '../api/errors';
 import type { KeyValueStore } from '../platform';
-import { readJson } from './readJson';
+import { readJson } from '../readJson';
 
 /** One user's JSON values in the key-value store. */
 export class UserStorage {

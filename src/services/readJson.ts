@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { SecureStore } from '../platform';
-import { reportError } from '../reportError';
+import type { SecureStore } from './platform';
+import { reportError } from './reportError';
 
 /** Reads a JSON value. A damaged one is reported and treated as absent, so it cannot block a launch. */
 export async function readJson<Value>(

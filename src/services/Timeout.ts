@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../types/domain';
-import type { Clock } from '../platform';
+import type { Unsubscribe } from '../types/domain';
+import type { Clock } from './platform';
 
 /** A timeout that can be postponed. */
 export class Timeout {

@@ -5,13 +5,13 @@ import { sessionSchema } from '../api/replySchemas';
 import { reportFailure } from '../api/reportFailure';
 import type { Api, Schemas } from '../api/types';
 import type { Platform } from '../platform';
-import { readJson } from './readJson';
-import type { User } from './types';
+import { readJson } from '../readJson';
 import { UserSession } from './UserSession';
 
 const SESSION_KEY = 'session';
 
 type Credentials = Schemas['Session'];
+type User = Schemas['User'];
 
 export type SessionOrigin = 'sign_in' | 'launch';
 
