@@ -16,8 +16,10 @@ const FONT_PACKAGES = ['noto-sans-jp', 'noto-sans-kr', 'space-mono'].map(
   (name) => `@expo-google-fonts/${name}`,
 );
 
+/** Drops the line breaks and rules of a fixed-width layout, so that a phone can wrap the text. */
 function splitParagraphs(text: string): string[] {
   return text
+    .replace(/^\s*[-=]{3,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);

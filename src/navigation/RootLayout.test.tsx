@@ -39,18 +39,38 @@ it('leads from an unknown address back to Record', async () => {
   expect(screen).toHavePathname('/');
 });
 
-it('keeps recording through a screen error, and recovers on Try again', async () => {
-  const services = await createTestServices();
-  await startTrip(services);
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  const listQueuedItems = jest.spyOn(services.uploads, 'listQueuedItems').mockImplementation(() => {
-    throw new Error('query failed');
+describe('after a screen error', () => {
+  async function renderFailingScreen() {
+    const services = await createTestServices();
+    await startTrip(services);
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const query = jest.spyOn(services.uploads, 'listQueuedItems').mockImplementation(() => {
+      throw new Error('query failed');
+    });
+    await renderScreen('/uploads', { services });
+    return query;
+  }
+
+  it('keeps recording', async () => {
+    await renderFailingScreen();
+
+    expect(screen.getByText('Still recording')).toBeOnTheScreen();
   });
-  await renderScreen('/uploads', { services });
-  expect(screen.getByText('Still recording')).toBeOnTheScreen();
 
-  listQueuedItems.mockRestore();
-  await pressControl('Try again');
+  it('recovers on Try again', async () => {
+    const query = await renderFailingScreen();
 
-  expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
+    query.mockRestore();
+    await pressControl('Try again');
+
+    expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
+  });
+
+  it('leads back to Record', async () => {
+    await renderFailingScreen();
+
+    await pressControl('Back to Roadseal');
+
+    expect(screen).toHavePathname('/');
+  });
 });

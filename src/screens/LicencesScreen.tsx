@@ -1,17 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import licences from '../../assets/licences.gen.json';
-import { Dialog, Divider, ListRow, Screen, StackHeader, Text } from '../components/ui';
+import { Divider, ListRow, Screen, StackHeader, Text } from '../components/ui';
 import { spacing } from '../theme';
-
-type LicensedPackage = (typeof licences.packages)[number];
 
 export function LicencesScreen() {
   const { t } = useTranslation();
-  const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
+  const router = useRouter();
 
   return (
     <Screen isScrollable={false} header={<StackHeader title={t('about.licences')} />}>
@@ -19,7 +17,10 @@ export function LicencesScreen() {
         data={licences.packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <ListRow title={item.name} onPress={() => setOpenPackage(item)} />
+          <ListRow
+            title={item.name}
+            onPress={() => router.push({ pathname: '/licence', params: { name: item.name } })}
+          />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
@@ -29,17 +30,6 @@ export function LicencesScreen() {
         }
         contentContainerStyle={styles.list}
       />
-      {openPackage && (
-        <Dialog
-          isVisible
-          title={openPackage.name}
-          message={openPackage.paragraphIndexes
-            .map((index) => licences.paragraphs[index])
-            .join('\n\n')}
-          closeLabel={t('common.close')}
-          onClose={() => setOpenPackage(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ export const announcements: Translation<typeof source> = {
   unread: '新着',
   emptyTitle: 'お知らせはありません',
   emptyMessage: 'Roadsealからのお知らせがここに表示されます。',
-  errorTitle: 'お知らせを読み込めませんでした',
+  errorTitle: 'お知らせを読み込めません',
   cachedOffline: 'オフラインのため、端末に保存されたお知らせを表示しています。',
   cachedError: '新しいお知らせを確認できないため、保存済みのものを表示しています。',
 };

@@ -8,7 +8,7 @@ export const failure: Translation<typeof source> = {
   errorMessage: 'この画面を表示できませんでした。クリップに影響はありません。',
   goHome: '最初の画面に戻る',
   stillRecording: '録画は継続中です',
-  startupTitle: 'Roadsealを起動できませんでした',
+  startupTitle: 'Roadsealを起動できません',
   startupMessage:
     '空き容量を確認してから、Roadsealを終了して開き直してください。アンインストールすると、未バックアップのクリップが消えます。',
 };
