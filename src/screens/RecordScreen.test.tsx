@@ -164,7 +164,7 @@ describe('notices', () => {
       await advanceTime(services, 1000);
     }
 
-    expect(screen.getAllByRole('alert')).toHaveLength(1);
+    expect(screen.getAllByText(/^Impact detected/)).toHaveLength(1);
     expect(screen.getByText('Impact detected · 4.2 g')).toBeOnTheScreen();
   });
 

@@ -1,66 +1,44 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 
 import type { RecordNotice } from '../../hooks/useRecordNotices';
 import { useTheme } from '../../hooks/useTheme';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
-import { radii, spacing, toneColorNames } from '../../theme';
-import { Button, Icon, IconButton, Text } from '../ui';
+import { toneColorNames } from '../../theme';
+import { Banner } from '../ui';
 
 interface NoticeCardProps {
   notice: RecordNotice;
 }
 
+/** An opaque, outlined banner, which stays legible over the camera. */
 export function NoticeCard({ notice }: NoticeCardProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const opacity = useTransitionValue(1, 0);
   const { icon, tone, title, body, action, onDismiss } = notice;
-  const accent = toneColorNames[tone].foreground;
+  const borderColor = colors[toneColorNames[tone].foreground];
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    // iOS has no live regions; Android reads the banner's.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
-    <Animated.View
-      style={[
-        styles.card,
-        { opacity, borderColor: colors[accent], backgroundColor: colors.surface },
-      ]}
-    >
-      <Icon name={icon} size={22} color={accent} />
-      <View style={styles.content}>
-        <View accessible role="alert">
-          <Text isBold>{title}</Text>
-          {body !== undefined && <Text variant="label">{body}</Text>}
-        </View>
-        {action && <Button size="small" variant="tinted" style={styles.action} {...action} />}
-      </View>
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          iconSize={18}
-          color="secondaryText"
-          label={t('common.dismiss')}
-          onPress={onDismiss}
-          style={styles.dismiss}
-        />
-      )}
+    <Animated.View style={{ opacity }}>
+      <Banner
+        icon={icon}
+        tone={tone}
+        title={title}
+        titleVariant="body"
+        message={body}
+        action={action && { ...action, variant: 'tinted' }}
+        onDismiss={onDismiss}
+        style={[styles.banner, { borderColor, backgroundColor: colors.surface }]}
+      />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.ms,
-    padding: spacing.ms,
-    borderWidth: 1,
-    borderRadius: radii.md,
-  },
-  content: { flex: 1, gap: spacing.sm },
-  action: { alignSelf: 'flex-start' },
-  dismiss: { margin: -spacing.ms },
+  banner: { borderWidth: 1 },
 });
