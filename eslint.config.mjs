@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}'];
 
 /** For each directory, the directories that it must not import. Imports point down this list. */
 const UI_LAYERS = ['screens', 'components', 'hooks', 'contexts', 'theme'];
