@@ -118,19 +118,19 @@ export function importSegments(context: SessionContext, entries: BackupSegment[]
   const imported = entries.filter(({ chainId }) => !localChainIds.includes(chainId));
   if (imported.length === 0) return;
 
-  database.transaction((transaction) => {
-    transaction
+  database.transaction(() => {
+    database
       .insert(chains)
       .values(chainIds.map((id) => ({ id, userId, origin: 'restored' as const })))
       .onConflictDoNothing()
       .run();
     for (const entry of imported) {
-      importTrip(transaction, userId, entry, clock.getUtcOffsetMinutes());
-      importSegment(transaction, userId, entry);
-      importImpacts(transaction, userId, entry);
+      importTrip(database, userId, entry, clock.getUtcOffsetMinutes());
+      importSegment(database, userId, entry);
+      importImpacts(database, userId, entry);
     }
     for (const tripId of new Set(imported.map(({ link }) => link.tripId))) {
-      rebuildTripRoute(transaction, tripId);
+      rebuildTripRoute(database, tripId);
     }
   });
   context.segments.notifyChange();

@@ -1,11 +1,11 @@
-import { and, eq, gte, isNotNull, isNull, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
 
-import { gpsTracks, impactEvents, segments, type Segment } from '../../database/schema';
+import { gpsTracks, segments, type Segment } from '../../database/schema';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { sendChainLinks } from '../receipts/linkSync';
 import { reportError } from '../reportError';
-import { findTrip } from '../segments/queries';
+import { findTrip, selectTripImpacts } from '../segments/queries';
 import type { SessionContext } from '../session/dependencies';
 import { markRemovedFromBackup } from './backupRecords';
 
@@ -33,17 +33,9 @@ function buildMetadata(context: SessionContext, segment: Segment): Schemas['Segm
   const { id, tripId, index, state, sizeBytes, camera, hasAudio } = segment;
   const trip = findTrip(database, tripId);
   const track = database.select().from(gpsTracks).where(eq(gpsTracks.segmentId, id)).get();
-  const impacts = database
-    .select()
-    .from(impactEvents)
-    .where(
-      and(
-        eq(impactEvents.tripId, tripId),
-        lte(impactEvents.firstIndex, index),
-        gte(impactEvents.lastIndex, index),
-      ),
-    )
-    .all();
+  const impacts = selectTripImpacts(database, tripId).filter(
+    ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
+  );
   return {
     state,
     sizeBytes,

@@ -36,7 +36,7 @@ function findFirstUnsentSequence(database: Database, chainId: string, from = 0) 
 
 /** A later receipt, from a server that lost the link, would prove less than the first one. */
 function storeReceipts(database: Database, batch: Segment[], receipts: Schemas['LinkReceipt'][]) {
-  database.transaction((transaction) => {
+  database.transaction(() => {
     for (const [offset, segment] of batch.entries()) {
       const reply = receipts[offset];
       if (reply?.sequence !== segment.sequence) {
@@ -45,7 +45,7 @@ function storeReceipts(database: Database, batch: Segment[], receipts: Schemas['
       const { keyId, receivedAt, signature } = reply;
       if (segment.receipt && segment.receipt.receivedAt <= receivedAt) continue;
       const receipt = { keyId, receivedAt, signature };
-      transaction.update(segments).set({ receipt }).where(eq(segments.id, segment.id)).run();
+      database.update(segments).set({ receipt }).where(eq(segments.id, segment.id)).run();
     }
   });
 }

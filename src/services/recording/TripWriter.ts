@@ -1,10 +1,11 @@
-import { pendingGpsSamples, type OpenRecording } from '../../database/schema';
+import type { OpenRecording } from '../../database/schema';
 import { formatEvidenceTime } from '../../evidence';
 import type { ClockAnchor, LocationFix, Platform } from '../platform';
 import { protectLiveSegments } from '../segments/protection';
 import type { SegmentRange } from '../segments/types';
 import { ImpactTracker } from './ImpactTracker';
 import { addOpenSegment, startNextTrip, updateOpenSegment } from './journal';
+import { addPendingSample } from './pendingSamples';
 
 const MAX_PAUSE_MS = 10 * 60_000;
 const SAMPLE_INTERVAL_MS = 1000;
@@ -95,8 +96,10 @@ export class TripWriter {
       speedMps: normalizeMeasurement(rawFix.speedMps),
       accuracyM: normalizeMeasurement(rawFix.accuracyM),
     };
-    const sample = { ...fix, tripId: this.tripId, t: formatEvidenceTime(timeMs) };
-    this.platform.database.insert(pendingGpsSamples).values(sample).run();
+    addPendingSample(this.platform.database, this.tripId, {
+      ...fix,
+      t: formatEvidenceTime(timeMs),
+    });
     return fix;
   }
 

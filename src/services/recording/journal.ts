@@ -12,6 +12,7 @@ import {
   type OpenSegment,
 } from '../../database/schema';
 import { formatEvidenceTime, getSegmentRange } from '../../evidence';
+import { defineStatement } from '../defineStatement';
 import type { Database, Platform } from '../platform';
 import { findLastSegment } from '../segments/queries';
 
@@ -129,17 +130,29 @@ export function closeRecording(database: Database, recording: OpenRecording): vo
   });
 }
 
+const getRecordingStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(openRecordings)
+    .where(eq(openRecordings.id, sql.placeholder('id')))
+    .prepare(),
+);
+
 export function findOpenRecording(database: Database, id: string): OpenRecording | undefined {
-  return database.select().from(openRecordings).where(eq(openRecordings.id, id)).get();
+  return getRecordingStatement(database).get({ id });
 }
 
-export function selectOpenSegments(database: Database, recordingId: string): OpenSegment[] {
-  return database
+const getOpenSegmentsStatement = defineStatement((database) =>
+  database
     .select()
     .from(openSegments)
-    .where(eq(openSegments.recordingId, recordingId))
+    .where(eq(openSegments.recordingId, sql.placeholder('recordingId')))
     .orderBy(openSegments.fileIndex)
-    .all();
+    .prepare(),
+);
+
+export function selectOpenSegments(database: Database, recordingId: string): OpenSegment[] {
+  return getOpenSegmentsStatement(database).all({ recordingId });
 }
 
 export function addOpenSegment(database: Database, segment: OpenSegment): void {

@@ -1,12 +1,11 @@
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import {
   gpsTracks,
-  pendingGpsSamples,
   segments,
-  trips,
   type OpenRecording,
   type OpenSegment,
+  type Trip,
 } from '../../database/schema';
 import {
   computeGpsDigest,
@@ -14,8 +13,8 @@ import {
   EMPTY_FILE_HASH,
   formatEvidenceTime,
   ZERO_HASH,
-  type GpsSample,
 } from '../../evidence';
+import { defineStatement } from '../defineStatement';
 import type { Database, FileStore, Platform } from '../platform';
 import { getRecordedFilePath } from '../segments/paths';
 import { takePendingProtection } from '../segments/protection';
@@ -23,6 +22,7 @@ import { findTrip } from '../segments/queries';
 import { deleteScheduledFiles, scheduleFileDeletions } from '../segments/tombstones';
 import { extendTripRoute } from '../segments/tripRoute';
 import { removeOpenSegment } from './journal';
+import { deletePendingSamples, selectPendingSamples } from './pendingSamples';
 
 export type SealedSegment = typeof segments.$inferInsert;
 
@@ -61,42 +61,23 @@ async function describeContent(files: FileStore, filePath: string, request: Seal
   } as const;
 }
 
-function getChainId(database: Database, tripId: string): string {
-  const trip = database
-    .select({ chainId: trips.chainId })
-    .from(trips)
-    .where(eq(trips.id, tripId))
-    .get();
+function requireTrip(database: Database, tripId: string): Trip {
+  const trip = findTrip(database, tripId);
   if (!trip) throw new Error(`sealSegment: trip ${tripId} does not exist`);
-  return trip.chainId;
+  return trip;
 }
 
-function findChainEnd(database: Database, chainId: string) {
+const getChainEndStatement = defineStatement((database) => {
   const { sequence, linkHash, tripId } = segments;
   return database
     .select({ sequence, linkHash, tripId, samples: gpsTracks.samples })
     .from(segments)
     .leftJoin(gpsTracks, eq(gpsTracks.segmentId, segments.id))
-    .where(eq(segments.chainId, chainId))
+    .where(eq(segments.chainId, sql.placeholder('chainId')))
     .orderBy(desc(sequence))
     .limit(1)
-    .get();
-}
-
-function isPendingBefore(tripId: string, endMs: number) {
-  const { t } = pendingGpsSamples;
-  return and(eq(pendingGpsSamples.tripId, tripId), lt(t, formatEvidenceTime(endMs)));
-}
-
-function selectSamples(database: Database, { segment, samplesEndMs }: SealRequest): GpsSample[] {
-  const { t, lat, lon, speedMps, accuracyM } = pendingGpsSamples;
-  return database
-    .select({ t, lat, lon, speedMps, accuracyM })
-    .from(pendingGpsSamples)
-    .where(and(isPendingBefore(segment.tripId, samplesEndMs), gte(t, segment.startedAt)))
-    .orderBy(t)
-    .all();
-}
+    .prepare();
+});
 
 /**
  * Hashes an open segment and appends it to its chain. Every write is in one transaction, so a
@@ -113,11 +94,11 @@ export async function sealSegment(
 
   const path = getRecordedFilePath(recording, segment.fileIndex);
   const content = await describeContent(files, path, request);
-  const samples = selectSamples(database, request);
+  const samples = selectPendingSamples(database, segment, request.samplesEndMs);
   const gpsDigest = await computeGpsDigest(samples, hashText);
 
-  const chainId = getChainId(database, tripId);
-  const chainEnd = findChainEnd(database, chainId);
+  const { chainId } = requireTrip(database, tripId);
+  const chainEnd = getChainEndStatement(database).get({ chainId });
   const prevLinkHash = chainEnd?.linkHash ?? ZERO_HASH;
   const link = { id: crypto.createId(), tripId, index, startedAt, gpsDigest, prevLinkHash };
   const sealed: SealedSegment = {
@@ -137,12 +118,11 @@ export async function sealSegment(
   database.transaction(() => {
     // Protection and the route are read here, because both can change during the awaits above.
     const protection = takePendingProtection(database, tripId, index);
-    const trip = findTrip(database, tripId);
-    if (!trip) throw new Error(`sealSegment: trip ${tripId} was erased during sealing`);
+    const trip = requireTrip(database, tripId);
     const row = content.filePath ? { ...sealed, ...protection } : sealed;
     database.insert(segments).values(row).run();
     database.insert(gpsTracks).values({ segmentId: sealed.id, samples }).run();
-    database.delete(pendingGpsSamples).where(isPendingBefore(tripId, request.samplesEndMs)).run();
+    deletePendingSamples(database, tripId, request.samplesEndMs);
     const previousSamples = chainEnd?.tripId === tripId ? chainEnd.samples : null;
     extendTripRoute(database, trip, previousSamples ?? [], samples);
     removeOpenSegment(database, segment);

@@ -3,18 +3,9 @@ import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import { impactEvents, trips, type ImpactDecision, type ImpactEvent } from '../../database/schema';
 import type { Database } from '../platform';
 import { protectSealedSegments, releaseImpactProtection } from '../segments/protection';
-import { findSegmentAt, findSurroundingRange } from '../segments/queries';
+import { findSegmentAt, findSurroundingRange, selectTripImpacts } from '../segments/queries';
 import type { SegmentRange } from '../segments/types';
 import type { TripSummary } from './types';
-
-function selectTripImpacts(database: Database, tripId: string): ImpactEvent[] {
-  return database
-    .select()
-    .from(impactEvents)
-    .where(eq(impactEvents.tripId, tripId))
-    .orderBy(impactEvents.t)
-    .all();
-}
 
 function getProtectedRange(database: Database, impact: ImpactEvent): SegmentRange | null {
   if (impact.decision === 'release') return null;

@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq, getTableColumns, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, lte, ne, sql, type SQL } from 'drizzle-orm';
 
 import {
   gpsTracks,
@@ -6,11 +6,13 @@ import {
   segments,
   trips,
   userTotals,
+  type ImpactEvent,
   type Segment,
   type Trip,
   type UserTotals,
 } from '../../database/schema';
 import { formatEvidenceTime, type TimeRange } from '../../evidence';
+import { defineStatement } from '../defineStatement';
 import type { Database } from '../platform';
 import type { Page, SegmentFilter, SegmentRange, StripCell, TripDetail } from './types';
 
@@ -31,19 +33,6 @@ export const hasLocalFile = sql`${segments.filePath} IS NOT NULL`;
 /** The value for `pendingMetadataChanges` in an update that the backup must learn of. */
 export const oneMoreMetadataChange = sql`${segments.pendingMetadataChanges} + 1`;
 
-// SQLite uses a partial index only when the query repeats its condition, with no bound parameter.
-const TRIP_CONDITIONS: Record<SegmentFilter, SQL | undefined> = {
-  all: sql`${trips.segmentCount} > 0`,
-  protected: sql`${trips.protectedCount} > 0`,
-  notUploaded: sql`${trips.notUploadedCount} > 0`,
-};
-
-const SEGMENT_CONDITIONS: Record<SegmentFilter, SQL | undefined> = {
-  all: undefined,
-  protected: eq(segments.isProtected, true),
-  notUploaded: and(hasLocalFile, ne(segments.uploadState, 'uploaded')),
-};
-
 export function getWholeTripRange(tripId: string): SegmentRange {
   return { tripId, firstIndex: 0, lastIndex: Number.MAX_SAFE_INTEGER };
 }
@@ -52,23 +41,66 @@ export function isInRange({ tripId, firstIndex, lastIndex }: SegmentRange): SQL 
   return and(eq(segments.tripId, tripId), between(segments.index, firstIndex, lastIndex));
 }
 
+const getTripStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(trips)
+    .where(eq(trips.id, sql.placeholder('tripId')))
+    .prepare(),
+);
+
 export function findTrip(database: Database, tripId: string): Trip | undefined {
-  return database.select().from(trips).where(eq(trips.id, tripId)).get();
+  return getTripStatement(database).get({ tripId });
 }
 
+const getSegmentStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(segments)
+    .where(eq(segments.id, sql.placeholder('segmentId')))
+    .prepare(),
+);
+
 export function findSegment(database: Database, segmentId: string): Segment | undefined {
-  return database.select().from(segments).where(eq(segments.id, segmentId)).get();
+  return getSegmentStatement(database).get({ segmentId });
 }
 
 export function findLastSegment(database: Database, tripId: string): Segment | undefined {
   return selectSegmentPage(database, tripId, 'all', { limit: 1 })[0];
 }
 
+const getTotalsStatement = defineStatement((database) => {
+  const { userId, ...columns } = getTableColumns(userTotals);
+  return database
+    .select(columns)
+    .from(userTotals)
+    .where(eq(userId, sql.placeholder('userId')))
+    .prepare();
+});
+
 export function getUserTotals(database: Database, userId: string): UserTotals {
-  const { userId: userIdColumn, ...columns } = getTableColumns(userTotals);
-  const totals = database.select(columns).from(userTotals).where(eq(userIdColumn, userId)).get();
-  return totals ?? EMPTY_TOTALS;
+  return getTotalsStatement(database).get({ userId }) ?? EMPTY_TOTALS;
 }
+
+function defineTripPage(condition: SQL) {
+  return defineStatement((database) =>
+    database
+      .select()
+      .from(trips)
+      .where(and(eq(trips.userId, sql.placeholder('userId')), condition))
+      .orderBy(desc(trips.startedAt))
+      .limit(sql.placeholder('limit'))
+      .offset(sql.placeholder('offset'))
+      .prepare(),
+  );
+}
+
+// SQLite uses a partial index only when the query repeats its condition, with no bound parameter.
+const TRIP_PAGE_STATEMENTS = {
+  all: defineTripPage(sql`${trips.segmentCount} > 0`),
+  protected: defineTripPage(sql`${trips.protectedCount} > 0`),
+  notUploaded: defineTripPage(sql`${trips.notUploadedCount} > 0`),
+};
 
 export function selectTripPage(
   database: Database,
@@ -76,15 +108,27 @@ export function selectTripPage(
   filter: SegmentFilter,
   { limit, offset = 0 }: Page,
 ): Trip[] {
-  return database
-    .select()
-    .from(trips)
-    .where(and(eq(trips.userId, userId), TRIP_CONDITIONS[filter]))
-    .orderBy(desc(trips.startedAt))
-    .limit(limit)
-    .offset(offset)
-    .all();
+  return TRIP_PAGE_STATEMENTS[filter](database).all({ userId, limit, offset });
 }
+
+function defineSegmentPage(condition?: SQL) {
+  return defineStatement((database) =>
+    database
+      .select()
+      .from(segments)
+      .where(and(eq(segments.tripId, sql.placeholder('tripId')), condition))
+      .orderBy(desc(segments.index))
+      .limit(sql.placeholder('limit'))
+      .offset(sql.placeholder('offset'))
+      .prepare(),
+  );
+}
+
+const SEGMENT_PAGE_STATEMENTS = {
+  all: defineSegmentPage(),
+  protected: defineSegmentPage(eq(segments.isProtected, true)),
+  notUploaded: defineSegmentPage(and(hasLocalFile, ne(segments.uploadState, 'uploaded'))),
+};
 
 export function selectSegmentPage(
   database: Database,
@@ -92,27 +136,33 @@ export function selectSegmentPage(
   filter: SegmentFilter,
   { limit, offset = 0 }: Page = { limit: Number.MAX_SAFE_INTEGER },
 ): Segment[] {
-  return database
-    .select()
-    .from(segments)
-    .where(and(eq(segments.tripId, tripId), SEGMENT_CONDITIONS[filter]))
-    .orderBy(desc(segments.index))
-    .limit(limit)
-    .offset(offset)
-    .all();
+  return SEGMENT_PAGE_STATEMENTS[filter](database).all({ tripId, limit, offset });
 }
 
 export function selectRange(database: Database, range: SegmentRange): Segment[] {
   return database.select().from(segments).where(isInRange(range)).orderBy(segments.index).all();
 }
 
-export function selectTripStrip(database: Database, tripId: string): StripCell[] {
+const getStripStatement = defineStatement((database) => {
   const { state, isProtected, verifiedStatus } = segments;
   return database
     .select({ state, isProtected, verifiedStatus })
     .from(segments)
-    .where(eq(segments.tripId, tripId))
+    .where(eq(segments.tripId, sql.placeholder('tripId')))
     .orderBy(segments.index)
+    .prepare();
+});
+
+export function selectTripStrip(database: Database, tripId: string): StripCell[] {
+  return getStripStatement(database).all({ tripId });
+}
+
+export function selectTripImpacts(database: Database, tripId: string): ImpactEvent[] {
+  return database
+    .select()
+    .from(impactEvents)
+    .where(eq(impactEvents.tripId, tripId))
+    .orderBy(impactEvents.t)
     .all();
 }
 
@@ -129,18 +179,12 @@ export function selectTripDetail(database: Database, trip: Trip): TripDetail {
     .where(eq(segments.tripId, trip.id))
     .orderBy(segments.index)
     .all();
-  const impacts = database
-    .select()
-    .from(impactEvents)
-    .where(eq(impactEvents.tripId, trip.id))
-    .orderBy(asc(impactEvents.t))
-    .all()
-    .map((impact) => ({
-      ...impact,
-      segmentIds: tripSegments
-        .filter(({ index }) => index >= impact.firstIndex && index <= impact.lastIndex)
-        .map(({ id }) => id),
-    }));
+  const impacts = selectTripImpacts(database, trip.id).map((impact) => ({
+    ...impact,
+    segmentIds: tripSegments
+      .filter(({ index }) => index >= impact.firstIndex && index <= impact.lastIndex)
+      .map(({ id }) => id),
+  }));
   return { trip, segments: tripSegments, impacts };
 }
 
