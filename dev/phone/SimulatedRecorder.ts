@@ -6,13 +6,14 @@ import type {
   RecorderOptions,
 } from '../../src/services/platform';
 import type { Unsubscribe, VideoExtension } from '../../src/types/domain';
+import { FakeEventSource } from '../fakes/FakeEventSource';
 import { readVideoDurationMs } from './fileTools';
 import type { Hardware } from './hardware';
 import { RecordingSession } from './RecordingSession';
 
 /** Behaves like the Android service or the iOS recorder, as the `recorder` control says. */
 export class SimulatedRecorder implements Recorder {
-  private readonly listeners = new Set<(event: RecorderEvent) => void>();
+  private readonly events = new FakeEventSource<RecorderEvent>();
   private session: RecordingSession | null = null;
 
   constructor(private readonly hardware: Hardware) {}
@@ -59,8 +60,7 @@ export class SimulatedRecorder implements Recorder {
   }
 
   subscribe(listener: (event: RecorderEvent) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.events.subscribe(listener);
   }
 
   simulateImpact(peakG: number): void {
@@ -75,7 +75,6 @@ export class SimulatedRecorder implements Recorder {
   }
 
   kill(): void {
-    this.listeners.clear();
     this.session?.abort();
     this.session = null;
     this.releaseProcess();
@@ -83,6 +82,6 @@ export class SimulatedRecorder implements Recorder {
 
   private emitEvent(event: RecorderEvent): void {
     if (event.type === 'stopped') this.session = null;
-    for (const listener of [...this.listeners]) listener(event);
+    this.events.emitEvent(event);
   }
 }

@@ -28,10 +28,10 @@ const importExeca = () => import('execa');
 export async function runCommand(
   command: string,
   args: string[],
-  env?: ProcessOptions['env'],
+  options?: { env?: ProcessOptions['env']; cwd?: string },
 ): Promise<string> {
   const { execa } = await importExeca();
-  const { stdout } = await execa(command, args, { ...BASE_OPTIONS, env });
+  const { stdout } = await execa(command, args, { ...BASE_OPTIONS, ...options });
   return stdout;
 }
 

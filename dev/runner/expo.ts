@@ -42,7 +42,10 @@ export async function startMetro(options: MetroOptions): Promise<RunningProcess>
 /** Builds the preview and serves the files on a free loopback port. */
 export async function serveExportedPreview(): Promise<{ url: string; stop(): Promise<void> }> {
   const args = ['--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY];
-  await runCommand('expo', ['export', 'dev', ...args], EXPO_ENV);
+  await runCommand('expo', ['export', ...args], {
+    env: EXPO_ENV,
+    cwd: join(ROOT_DIRECTORY, 'dev'),
+  });
   const server = express()
     .use(express.static(PREVIEW_DIRECTORY))
     .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }))

@@ -51,7 +51,7 @@ export async function startGoServer(options: GoServerOptions): Promise<GoServer>
     ),
     ...options.env,
   };
-  const runSubcommand = (args: string[]) => runCommand(options.binaryPath, args, env);
+  const runSubcommand = (args: string[]) => runCommand(options.binaryPath, args, { env });
 
   await mkdir(blobDirectory, { recursive: true });
   if (!existsSync(keyPath)) await runSubcommand(['generate-key', '--output', keyPath]);

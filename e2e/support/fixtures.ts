@@ -6,23 +6,21 @@ import { Phone } from './Phone';
 
 export { expect } from '@playwright/test';
 
-function readBuildSetting(name: 'PREVIEW_URL' | 'VERIFIER_DIRECTORY'): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`${name} is not set: globalSetup has not run`);
-  return value;
-}
+// Set by globalSetup before any worker starts.
+const { PREVIEW_URL = '', VERIFIER_DIRECTORY = '' } = process.env;
 
 export const test = baseTest.extend<{ phone: Phone }, { backend: Backend }>({
   launchOptions: [getChromiumLaunchOptions(), { scope: 'worker' }],
 
-  baseURL: ({}, provide) => provide(readBuildSetting('PREVIEW_URL')),
+  baseURL: PREVIEW_URL,
 
   /** The real server, on a temporary database that the tests of one worker share. */
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const backend = await startTemporaryBackend({
-        CORS_ORIGINS: new URL(readBuildSetting('PREVIEW_URL')).origin,
-        VERIFIER_DIRECTORY: readBuildSetting('VERIFIER_DIRECTORY'),
+        CORS_ORIGINS: new URL(PREVIEW_URL).origin,
+        VERIFIER_DIRECTORY,
       });
       await provide(backend);
       await backend.stop();
