@@ -39,5 +39,6 @@ export {
   type ReceiptKey,
 } from './schema';
 export { formatEvidenceTime, getCoveredRange, getSegmentRange, type TimeRange } from './time';
+export { isOutsideRange } from './timing';
 export { verifyBundle, type BundleVerification, type SuppliedFile } from './verifyBundle';
 export { verifySegments, type VerifiableSegment } from './verifySegments';

@@ -42,6 +42,16 @@ describe('export ranges', () => {
     expect(app.exports.getChoices({ tripId }).ranges.segment.firstIndex).toBe(1);
   });
 
+  it('ends at the last sealed segment of a trip in progress', async () => {
+    const app = await createTestServices();
+    const tripId = await startTrip(app);
+    await app.platform.clock.advanceTime(75_000);
+
+    const { incident } = app.exports.getChoices({ tripId }).ranges;
+
+    expect(incident).toEqual({ tripId, firstIndex: 0, lastIndex: 1 });
+  });
+
   it('defaults to the whole of an uneventful trip', async () => {
     const { app, tripId } = await launchWithTrip(2);
 

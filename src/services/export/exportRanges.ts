@@ -1,6 +1,5 @@
 import type { Segment } from '../../database/schema';
-import { getCoveredRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
-import { isOutsideRange } from '../../evidence/timing';
+import { getCoveredRange, isOutsideRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
 import { isAwaitingUpload } from '../../utils/segmentStatus';
 import { ServiceError } from '../api/errors';
 import type { SegmentsService, TripDetail } from '../segments/types';
@@ -61,10 +60,11 @@ export function getExportChoices(
   const incident = chosen ?? findIncidentSegment(detail);
   const anchor = incident ?? first;
   const segment = { tripId: anchor.tripId, firstIndex: anchor.index, lastIndex: anchor.index };
+  const surrounding = segmentsService.getSurroundingRange(anchor.id) ?? segment;
   return {
     ranges: {
       segment,
-      incident: segmentsService.getSurroundingRange(anchor.id) ?? segment,
+      incident: { ...surrounding, lastIndex: Math.min(surrounding.lastIndex, last.index) },
       trip: { ...segment, firstIndex: first.index, lastIndex: last.index },
     },
     anchorSegmentId: anchor.id,

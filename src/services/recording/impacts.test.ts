@@ -145,6 +145,18 @@ describe('manual protection', () => {
     expect(getProtectedIndexes(app, tripId)).toEqual([1, 2, 3]);
   });
 
+  it('protects the two minutes after a segment before they are recorded', async () => {
+    const app = await launchLocalServices();
+    const tripId = await startTrip(app);
+    await app.platform.clock.advanceTime(45_000);
+    const [{ id }] = app.segments.getSegments({ tripId });
+
+    app.segments.protectSegments(app.segments.getSurroundingRange(id));
+    await app.platform.clock.advanceTime(150_000);
+
+    expect(getReasons(app, tripId)).toEqual([...Array(5).fill('manual'), null]);
+  });
+
   it('does not replace the reason impact', async () => {
     const app = await launchLocalServices();
 

@@ -4,11 +4,12 @@ import PQueue from 'p-queue';
 import type { Segment, Trip } from '../../database/schema';
 import { getSegmentRange } from '../../evidence';
 import type { Platform } from '../platform';
+import { SEGMENT_DURATION_MS } from '../recording/types';
 import { reportError } from '../reportError';
 import type { Settings } from '../settings/types';
 import { deleteRange } from './deletion';
 import { BYTES_PER_MB, computeStorageUsage, MIN_FREE_BYTES } from './loopCapacity';
-import { protectSealedSegments, releaseSegments } from './protection';
+import { protectLiveSegments, protectSealedSegments, releaseSegments } from './protection';
 import { pruneForFreeSpace, pruneToCap, type PruneScope } from './pruning';
 import {
   EMPTY_TOTALS,
@@ -22,6 +23,7 @@ import {
   selectTripDetail,
   selectTripPage,
   selectTripStrip,
+  SURROUNDING_MS,
 } from './queries';
 import { attachFile } from './restoredFiles';
 import { createThumbnail } from './thumbnails';
@@ -83,6 +85,7 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
 
   const getTrip = (tripId: string): Trip | null => keepOwned(findTrip(database, tripId));
   const getSegment = (id: string): Segment | null => keepOwned(findSegment(database, id));
+  const isBeingRecorded = (tripId: string) => getTrip(tripId)?.endedAt === null;
 
   function resolveSelection(selection: SegmentSelection): SegmentRange | null {
     if ('segmentId' in selection) {
@@ -157,11 +160,19 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
     },
     getSurroundingRange(segmentId) {
       const segment = getSegment(segmentId);
-      return segment && findSurroundingRange(database, segment.tripId, getSegmentRange(segment));
+      if (!segment) return null;
+      const range = findSurroundingRange(database, segment.tripId, getSegmentRange(segment));
+      if (!isBeingRecorded(segment.tripId)) return range;
+      return { ...range, lastIndex: segment.index + SURROUNDING_MS / SEGMENT_DURATION_MS };
     },
     protectSegments(selection) {
       const range = resolveSelection(selection);
-      if (range) protectSealedSegments(database, range, 'manual');
+      if (!range) return;
+      if ('lastIndex' in selection && isBeingRecorded(range.tripId)) {
+        database.transaction(() => protectLiveSegments(database, range, 'manual'));
+      } else {
+        protectSealedSegments(database, range, 'manual');
+      }
       notifyChange();
     },
     releaseSegments(selection) {

@@ -16,7 +16,7 @@ import { defineStatement } from '../defineStatement';
 import type { Database } from '../platform';
 import type { Page, SegmentFilter, SegmentRange, StripCell, TripDetail } from './types';
 
-const SURROUNDING_MS = 2 * 60_000;
+export const SURROUNDING_MS = 2 * 60_000;
 
 export const EMPTY_TOTALS: UserTotals = {
   localBytes: 0,

@@ -75,10 +75,13 @@ export interface SegmentsService {
   getSegments(selection: SegmentSelection): Segment[];
   getTrip(tripId: string): Trip | null;
   getTripDetail(tripId: string): TripDetail | null;
-  /** The segment and two minutes before and after it, as far as the trip reaches. */
+  /** The segment and two minutes before and after it, including any still to be recorded. */
   getSurroundingRange(segmentId: string): SegmentRange | null;
 
-  /** Keeps the reason `impact` where it is set, and skips segments with no video anywhere. */
+  /**
+   * Keeps the reason `impact` where it is set, and skips segments with no video anywhere. A range
+   * of the trip in progress also protects its segments that are sealed later.
+   */
   protectSegments(selection: SegmentSelection): void;
   releaseSegments(selection: SegmentSelection): void;
   /** Leaves tombstones. Progress counts segments; an abort keeps those not yet reached. */
