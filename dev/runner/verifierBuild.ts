@@ -26,7 +26,7 @@ export async function watchVerifier(log: (line: string) => void): Promise<() => 
       (error: unknown) => log(String(error)),
     );
   let lastBuild = runBuild();
-  let rebuildTimer: NodeJS.Timeout | undefined;
+  let rebuildTimer: ReturnType<typeof setTimeout> | undefined;
   const watchers = SOURCE_DIRECTORIES.map((directory) =>
     watch(join(ROOT_DIRECTORY, directory), { recursive: true }, (_event, path) => {
       if (path && OUTPUT_PATH.test(path)) return;

@@ -7,7 +7,8 @@ import { Phone } from './Phone';
 export { expect } from '@playwright/test';
 
 // Set by globalSetup before any worker starts.
-const { PREVIEW_URL = '', VERIFIER_DIRECTORY = '' } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL ?? '';
+const VERIFIER_DIRECTORY = process.env.VERIFIER_DIRECTORY ?? '';
 
 export const test = baseTest.extend<{ phone: Phone }, { backend: Backend }>({
   launchOptions: [getChromiumLaunchOptions(), { scope: 'worker' }],
