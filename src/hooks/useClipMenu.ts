@@ -10,8 +10,8 @@ import {
   hasVideo,
   isAwaitingUpload,
 } from '../utils/segmentStatus';
-import { useAsyncAction } from './useAsyncAction';
 import { useFormatters } from './useFormatters';
+import { useProtection } from './useProtection';
 import { useServices } from './useServices';
 
 /** A whole trip, or one segment of it. */
@@ -37,11 +37,7 @@ export function useClipMenu() {
   const { formatDayAndTime, formatTime } = useFormatters();
   const [overlay, setOverlay] = useState<ClipOverlay | null>(null);
 
-  const protection = useAsyncAction((selection: SegmentSelection, isProtected: boolean) => {
-    if (isProtected) segments.protectSegments(selection);
-    else segments.releaseSegments(selection);
-    platform.haptics.playFeedback('success');
-  });
+  const protection = useProtection();
 
   function getMenuTitle({ trip, segment }: ClipTarget): string {
     if (!segment) return formatDayAndTime(trip.startedAt, trip.utcOffsetMinutes);
@@ -49,28 +45,17 @@ export function useClipMenu() {
     return t('clips.clip.title', { number: segment.index + 1, time });
   }
 
-  /** `SegmentMenu` adds the protection options of a single segment. */
   function getMenuOptions({ trip, segment }: ClipTarget): ActionSheetOption[] {
     const scope = segment ? 'clip' : 'trip';
     const selection = segment ? { segmentId: segment.id } : { tripId: trip.id };
     const targets = segments.getSegments(selection);
-    const withVideo = targets.filter(hasVideo);
     const restorable = targets.filter(canRestoreSegment);
     const segmentIds = targets.filter(isAwaitingUpload).map(({ id }) => id);
 
     const options: (ActionSheetOption | false)[] = [
-      !segment &&
-        withVideo.some(({ isProtected }) => !isProtected) && {
-          label: t('clips.trip.protect'),
-          icon: 'lock-closed-outline',
-          onPress: () => protection.run(selection, true),
-        },
-      !segment &&
-        targets.some(({ isProtected }) => isProtected) && {
-          label: t('clips.trip.release'),
-          icon: 'lock-open-outline',
-          onPress: () => protection.run(selection, false),
-        },
+      ...(segment
+        ? protection.getSegmentOptions(segment)
+        : protection.getTripOptions(trip.id, targets)),
       segmentIds.length > 0 && {
         label: t('clips.uploadNow.action'),
         icon: 'cloud-upload-outline',
@@ -86,7 +71,7 @@ export function useClipMenu() {
         icon: 'shield-checkmark-outline',
         onPress: () => router.push({ pathname: '/verify', params: selection }),
       },
-      withVideo.length > 0 && {
+      targets.some(hasVideo) && {
         label: t(`clips.${scope}.export`),
         icon: 'share-outline',
         onPress: () => router.push({ pathname: '/export', params: selection }),

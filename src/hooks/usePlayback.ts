@@ -14,7 +14,7 @@ export type Playback = ReturnType<typeof usePlayback>;
 
 /** Plays a trip from `initialSegment` on. */
 export function usePlayback(initialSegment: Segment) {
-  const segmentsService = useServices().segments;
+  const { segments: segmentsService, platform } = useServices();
   const timeline = useTripTimeline(initialSegment.tripId);
   const { segments, samples } = timeline;
   const isFocused = useIsFocused();
@@ -34,6 +34,15 @@ export function usePlayback(initialSegment: Segment) {
 
   // The loop must not prune the file while it is on screen.
   useEffect(() => segmentsService.retainSegments([segmentId]), [segmentsService, segmentId]);
+
+  // The system pauses the player in the background and does not resume it.
+  useEffect(
+    () =>
+      platform.appState.subscribe((appState) => {
+        if (appState === 'background') setIsPlayRequested(false);
+      }),
+    [platform],
+  );
 
   function seekSegment(target: Segment, positionMs = 0) {
     timeMs$.set(getSegmentRange(target).startMs + positionMs);

@@ -27,7 +27,8 @@ export function RootLayout() {
         <Stack.Protected guard={canOpenTabs}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="announcements" />
-          <Stack.Screen name="playback/[segmentId]" />
+          {/* From iOS 26 a drag anywhere goes back, also one on the scrubber or the map. */}
+          <Stack.Screen name="playback/[segmentId]" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="verify" />
           <Stack.Screen name="export" />
           <Stack.Screen name="shares" />

@@ -4,9 +4,8 @@ import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner
 import { BackupCleanupCard } from '../components/settings/BackupCleanupCard';
 import { BackupUsageRow } from '../components/settings/BackupUsageRow';
 import { RetentionRow } from '../components/settings/RetentionRow';
-import { SaveErrorDialog } from '../components/settings/SaveErrorDialog';
 import { SettingsSection } from '../components/settings/SettingsSection';
-import { Card, Screen, SectionLabel, StackHeader } from '../components/ui';
+import { Card, ErrorDialog, Screen, SectionLabel, StackHeader } from '../components/ui';
 import { useSettings } from '../hooks/useSettings';
 
 export function BackupStorageScreen() {
@@ -24,7 +23,7 @@ export function BackupStorageScreen() {
       <SettingsSection title={t('settings.cleanup.ruleSection')} note={t('settings.cleanup.note')}>
         <RetentionRow {...editor} />
       </SettingsSection>
-      <SaveErrorDialog message={errorMessage} onClose={clearError} />
+      <ErrorDialog message={errorMessage} onClose={clearError} />
     </Screen>
   );
 }

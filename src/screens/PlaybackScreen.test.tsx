@@ -7,6 +7,7 @@ import { createTestServices } from '../../dev/fakes/createTestServices';
 import { recordTrip } from '../../dev/fakes/recordTrip';
 import { pressControl } from '../../dev/testing/interactions';
 import { advanceTime, renderScreen } from '../../dev/testing/renderScreen';
+import { ServiceError } from '../services/api/errors';
 
 const views = {
   VideoPlayer: ({ ref, ...props }) => <View testID="video-player" {...props} />,
@@ -53,6 +54,26 @@ it('plays on into the next segment', async () => {
 
   expect(screen.getByText('Clip 2 of 3 · Rear camera')).toBeOnTheScreen();
   expect(getPlayer()).toMatchObject({ isPlaying: true, startPositionMs: 0 });
+});
+
+it('reports a protection that could not be saved', async () => {
+  const { services } = await openPlayback();
+  services.segments.protectSegments = () => {
+    throw new ServiceError('storage_full', 'database or disk is full');
+  };
+
+  await pressControl('Protect');
+  await pressControl('Protect two minutes before and after');
+
+  expect(screen.getByText(/Not enough space on this phone/)).toBeOnTheScreen();
+});
+
+it('pauses when the app leaves the foreground', async () => {
+  const { services } = await openPlayback();
+
+  await act(async () => services.platform.appState.setValue('background'));
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 it('stops at the end of the trip', async () => {

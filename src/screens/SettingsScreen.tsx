@@ -6,10 +6,9 @@ import { AccountSection } from '../components/settings/AccountSection';
 import { BackupSection } from '../components/settings/BackupSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { RecordingSection } from '../components/settings/RecordingSection';
-import { SaveErrorDialog } from '../components/settings/SaveErrorDialog';
 import { SettingsSection } from '../components/settings/SettingsSection';
 import { StorageSection } from '../components/settings/StorageSection';
-import { ListRow, Screen, TabHeader } from '../components/ui';
+import { ErrorDialog, ListRow, Screen, TabHeader } from '../components/ui';
 import { useSettings } from '../hooks/useSettings';
 
 const EVIDENCE_LINKS = [
@@ -49,7 +48,7 @@ export function SettingsScreen() {
       <SettingsSection title={t('settings.information')}>
         {INFORMATION_LINKS.map(renderLink)}
       </SettingsSection>
-      <SaveErrorDialog message={errorMessage} onClose={clearError} />
+      <ErrorDialog message={errorMessage} onClose={clearError} />
     </Screen>
   );
 }

@@ -6,8 +6,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { LOCALE_NAMES } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { LanguageSheet } from '../settings/LanguageSheet';
-import { SaveErrorDialog } from '../settings/SaveErrorDialog';
-import { Icon, Logo, Text, Touchable } from '../ui';
+import { ErrorDialog, Icon, Logo, Text, Touchable } from '../ui';
 
 export function BrandHeader() {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function BrandHeader() {
         onSelect={(locale) => updateSettings({ locale })}
         onClose={() => setIsSheetVisible(false)}
       />
-      <SaveErrorDialog message={errorMessage} onClose={clearError} />
+      <ErrorDialog message={errorMessage} onClose={clearError} />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import type { ClipMenu } from '../../hooks/useClipMenu';
 import { ActionSheet } from '../ui';
 import { DeleteDialog } from './DeleteDialog';
 import { RestoreDialog } from './RestoreDialog';
-import { SegmentMenu } from './SegmentMenu';
 import { UploadNowDialog } from './UploadNowDialog';
 
 interface ClipOverlaysProps {
@@ -14,16 +13,15 @@ export function ClipOverlays({ menu }: ClipOverlaysProps) {
   if (overlay === null) return null;
 
   switch (overlay.type) {
-    case 'menu': {
-      const { target } = overlay;
-      const sheetProps = {
-        title: menu.getMenuTitle(target),
-        options: menu.getMenuOptions(target),
-        onClose: closeOverlay,
-      };
-      if (target.segment) return <SegmentMenu segment={target.segment} {...sheetProps} />;
-      return <ActionSheet isVisible {...sheetProps} />;
-    }
+    case 'menu':
+      return (
+        <ActionSheet
+          isVisible
+          title={menu.getMenuTitle(overlay.target)}
+          options={menu.getMenuOptions(overlay.target)}
+          onClose={closeOverlay}
+        />
+      );
     case 'delete':
       return <DeleteDialog selection={overlay.selection} onClose={closeOverlay} />;
     case 'restore':

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useProtectionOptions } from '../../hooks/useProtectionOptions';
+import { useProtection } from '../../hooks/useProtection';
 import type { Segment } from '../../services/segments/types';
 import { canDeleteSegment, hasVideo } from '../../utils/segmentStatus';
 import { DeleteDialog } from '../clips/DeleteDialog';
-import { ActionSheet, Card } from '../ui';
+import { ActionSheet, Card, ErrorDialog } from '../ui';
 import { PlaybackAction } from './PlaybackAction';
 
 interface PlaybackActionsProps {
@@ -19,7 +19,7 @@ interface PlaybackActionsProps {
 export function PlaybackActions({ segment, onPause }: PlaybackActionsProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const protectionOptions = useProtectionOptions(segment);
+  const protection = useProtection();
   const [dialog, setDialog] = useState<'protect' | 'delete' | null>(null);
   const params = { segmentId: segment.id };
 
@@ -59,10 +59,11 @@ export function PlaybackActions({ segment, onPause }: PlaybackActionsProps) {
           isVisible={dialog === 'protect'}
           title={t('playback.protectTitle')}
           message={t('playback.protectBody')}
-          options={protectionOptions}
+          options={protection.getSegmentOptions(segment)}
           onClose={() => setDialog(null)}
         />
         {dialog === 'delete' && <DeleteDialog selection={params} onClose={() => setDialog(null)} />}
+        <ErrorDialog message={protection.errorMessage} onClose={protection.clearError} />
       </View>
     </Card>
   );

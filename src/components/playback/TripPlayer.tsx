@@ -89,6 +89,28 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
     <>
       <RoutePanel playback={playback} />
       <SegmentNotices segment={segment} tripSegments={segments} onRestore={openRestoreDialog} />
+    </>
+  );
+  const actions = <PlaybackActions segment={segment} onPause={playback.pause} />;
+
+  function renderLayout() {
+    if (isFullScreen) {
+      const onClose = () => setIsFullScreen(false);
+      return <FullScreenPlayer {...{ stage, scrubber, controls, onClose }} />;
+    }
+    if (isLandscape) return <LandscapeLayout {...{ header, player, details, actions }} />;
+    return (
+      <Screen header={header} footer={actions} contentStyle={styles.portraitContent}>
+        {player}
+        {details}
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {renderLayout()}
+      {/* Outside the layouts, so that turning the phone does not cancel the download. */}
       {isRestoring && (
         <RestoreDialog
           segments={[segment]}
@@ -97,19 +119,6 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
         />
       )}
     </>
-  );
-  const actions = <PlaybackActions segment={segment} onPause={playback.pause} />;
-
-  if (isFullScreen) {
-    const onClose = () => setIsFullScreen(false);
-    return <FullScreenPlayer {...{ stage, scrubber, controls, onClose }} />;
-  }
-  if (isLandscape) return <LandscapeLayout {...{ header, player, details, actions }} />;
-  return (
-    <Screen header={header} footer={actions} contentStyle={styles.portraitContent}>
-      {player}
-      {details}
-    </Screen>
   );
 }
 

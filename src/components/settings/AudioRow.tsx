@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import type { SettingsEditor } from '../../hooks/useSettings';
-import { Dialog } from '../ui';
-import { SaveErrorDialog } from './SaveErrorDialog';
+import { Dialog, ErrorDialog } from '../ui';
 import { SwitchRow } from './SwitchRow';
 
 interface AudioRowProps extends SettingsEditor {
@@ -46,7 +45,7 @@ export function AudioRow({ settings, updateSettings, isLocked }: AudioRowProps) 
         actions={[{ label: t('settings.recording.openSettings'), onPress: openSystemSettings.run }]}
         onClose={() => setIsMicrophoneDenied(false)}
       />
-      <SaveErrorDialog message={enableAudio.errorMessage} onClose={enableAudio.clearError} />
+      <ErrorDialog message={enableAudio.errorMessage} onClose={enableAudio.clearError} />
     </>
   );
 }

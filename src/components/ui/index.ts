@@ -6,6 +6,7 @@ export { Chip } from './Chip';
 export { Dialog } from './Dialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { ErrorDialog } from './ErrorDialog';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../ui';
+import { Dialog } from './Dialog';
 
-interface SaveErrorDialogProps {
+interface ErrorDialogProps {
   /** The dialog is closed while this is null. */
   message: string | null;
   onClose: () => void;
 }
 
-export function SaveErrorDialog({ message, onClose }: SaveErrorDialogProps) {
+export function ErrorDialog({ message, onClose }: ErrorDialogProps) {
   const { t } = useTranslation();
   if (message === null) return null;
 
