@@ -1,4 +1,5 @@
 import { useSelector } from '@legendapp/state/react';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { useServices } from './useServices';
@@ -9,7 +10,11 @@ const UPLOADED_ITEM_LIMIT = 10;
 export function useUploadQueue() {
   const { uploads } = useServices();
   const [queueLimit, setQueueLimit] = useState(QUEUE_PAGE_SIZE);
-  const summary = useSelector(() => ({ ...uploads.summary$.get() }));
+  const isFocused = useIsFocused();
+  // A tab stays mounted while hidden, and must not query the queue again for every block sent.
+  const summary = useSelector(() => ({
+    ...(isFocused ? uploads.summary$.get() : uploads.summary$.peek()),
+  }));
   const queuedCount = summary.pendingCount + summary.failedCount;
 
   return {

@@ -19,7 +19,8 @@ interface ShareLinkCardProps {
 
 export function ShareLinkCard({ range, summary }: ShareLinkCardProps) {
   const { t } = useTranslation();
-  const isUploading = useSelector(useServices().uploads.summary$).status === 'uploading';
+  const { summary$ } = useServices().uploads;
+  const isUploading = useSelector(() => summary$.status.get() === 'uploading');
   const { expiryDays, setExpiryDays, creation, share, clearShare } = useShareCreation(range);
   const [uploadSegmentIds, setUploadSegmentIds] = useState<string[] | null>(null);
   const { notBackedUpSegmentIds, removedFromBackupCount } = summary;
