@@ -6,13 +6,13 @@ import utc from 'dayjs/plugin/utc';
 import type { TFunction } from 'i18next';
 
 import type { Clock } from '../services/platform';
+import { BYTES_PER_MB } from '../services/segments/loopCapacity';
 import { convertDistance, formatSpeed, SPEED_UNIT_SYMBOLS } from '../telemetry/units';
 import type { Locale, Units } from '../types/domain';
 
 dayjs.extend(utc);
 
-const BYTES_PER_MB = 1024 ** 2;
-const BYTES_PER_GB = 1024 ** 3;
+const BYTES_PER_GB = 1024 * BYTES_PER_MB;
 
 /** Epoch milliseconds or an ISO 8601 string. */
 type Timestamp = number | string;

@@ -29,7 +29,7 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
   return (
     <Card>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={styles.texts}>
           <Text isBold>{formatDayAndTime(share.startedAt, getTripOffset(share.tripId))}</Text>
           <Text variant="caption" color="secondaryText">
             {t('common.clipCount', { count: share.lastIndex - share.firstIndex + 1 })}
@@ -50,7 +50,7 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
               variant="tinted"
               label={t('shares.send')}
               onPress={() => sending.run(share)}
-              style={styles.column}
+              style={styles.button}
             />
           )}
           <Button
@@ -58,7 +58,7 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
             variant="secondary"
             label={t('shares.revoke.action')}
             onPress={onRevoke}
-            style={styles.column}
+            style={styles.button}
           />
         </View>
       )}
@@ -67,6 +67,7 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, minWidth: 150 },
+  button: { flexGrow: 1, minWidth: 120 },
 });

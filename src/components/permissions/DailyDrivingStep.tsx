@@ -5,8 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { PermissionsFlow } from '../../hooks/usePermissionsFlow';
 import { useServices } from '../../hooks/useServices';
 import { BYTES_PER_MB, suggestLoopCapMB } from '../../services/segments/loopCapacity';
-import { Text } from '../ui';
-import { RadioList } from './RadioList';
+import { RadioList, Text } from '../ui';
 import { StepIntro } from './StepIntro';
 
 const DAILY_MINUTES_OPTIONS = [30, 90, 240, 480];

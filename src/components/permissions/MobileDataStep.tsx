@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PermissionsFlow } from '../../hooks/usePermissionsFlow';
-import { Text } from '../ui';
-import { RadioList } from './RadioList';
+import { RadioList, Text } from '../ui';
 import { StepIntro } from './StepIntro';
 
 interface MobileDataStepProps {

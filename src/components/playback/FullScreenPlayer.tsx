@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { spacing, videoColors } from '../../theme';
+import { getInsetPadding } from '../../utils/insetPadding';
+import { WindowModal } from '../ui';
 
 interface FullScreenPlayerProps {
   stage: ReactNode;
@@ -18,23 +20,11 @@ interface FullScreenPlayerProps {
 /** A modal, so that Android's back button leaves full screen and not Playback. */
 export function FullScreenPlayer({ stage, scrubber, controls, onClose }: FullScreenPlayerProps) {
   const { t } = useTranslation();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const padding = getInsetPadding(useSafeAreaInsets());
   const isLandscape = useIsLandscape();
-  const padding = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
-  };
 
   return (
-    <Modal
-      aria-label={t('playback.enterFullScreen')}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <WindowModal aria-label={t('playback.enterFullScreen')} onRequestClose={onClose}>
       <StatusBar hidden />
       {/* Android mounts a modal outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.root, padding]}>
@@ -46,7 +36,7 @@ export function FullScreenPlayer({ stage, scrubber, controls, onClose }: FullScr
           </View>
         </ThemeContext>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
+import { getInsetPadding } from '../../utils/insetPadding';
 
 interface LandscapeLayoutProps {
   header: ReactNode;
@@ -14,13 +15,7 @@ interface LandscapeLayoutProps {
 
 export function LandscapeLayout({ header, player, details, actions }: LandscapeLayoutProps) {
   const { colors } = useTheme();
-  const { top, right, bottom, left } = useScreenInsets();
-  const padding = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
-  };
+  const padding = getInsetPadding(useScreenInsets());
 
   return (
     <View style={[styles.screen, padding, { backgroundColor: colors.background }]}>

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { RecordNotice } from '../../hooks/useRecordNotices';
 import { spacing, toneColorNames, videoColors } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { getInsetPadding } from '../../utils/insetPadding';
+import { Icon, Text, Touchable, WindowModal } from '../ui';
 import { PhasePill } from './PhasePill';
 import { ProtectButton } from './ProtectButton';
 import { SpeedReadout } from './SpeedReadout';
@@ -22,19 +23,11 @@ export function DimmedScreen({ notice, onProtect, onClose }: DimmedScreenProps) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const padding = {
-    paddingTop: insets.top + spacing.md,
-    paddingBottom: insets.bottom + spacing.lg,
-    paddingLeft: insets.left + spacing.md,
-    paddingRight: insets.right + spacing.md,
-  };
+  const padding = getInsetPadding(insets, spacing.md);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
+    <WindowModal
       backdropColor={videoColors.background}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={t('record.dim.title')}
       onRequestClose={onClose}
     >
@@ -63,7 +56,7 @@ export function DimmedScreen({ notice, onProtect, onClose }: DimmedScreenProps) 
           />
         </View>
       </View>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -7,8 +7,7 @@ import { useSegmentsQuery } from '../../hooks/useSegmentsQuery';
 import type { SummaryImpact } from '../../services/recording/types';
 import { spacing } from '../../theme';
 import { SegmentThumbnail } from '../clips/SegmentThumbnail';
-import { RadioList } from '../permissions/RadioList';
-import { Button, Chip, Icon, Text, Touchable } from '../ui';
+import { Button, Chip, Icon, RadioList, Text, Touchable } from '../ui';
 
 interface ImpactRowProps {
   impact: SummaryImpact;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { radii, spacing } from '../../theme';
+import { WindowModal } from './WindowModal';
 
 interface ModalPanelProps {
   label: string;
@@ -24,14 +25,7 @@ export function ModalPanel({ label, position, onClose, children }: ModalPanelPro
   const translateY = entry.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <WindowModal transparent aria-label={label} onRequestClose={onClose}>
       <Animated.View
         style={[
           styles.scrim,
@@ -61,7 +55,7 @@ export function ModalPanel({ label, position, onClose, children }: ModalPanelPro
           <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
       </Animated.View>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -12,6 +12,7 @@ import {
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useTheme } from '../../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import { getInsetPadding } from '../../utils/insetPadding';
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -45,15 +46,7 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View
-        style={[
-          styles.fill,
-          {
-            paddingTop: insets.top,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-            paddingBottom: insets.bottom - scrollInset,
-          },
-        ]}
+        style={[styles.fill, getInsetPadding({ ...insets, bottom: insets.bottom - scrollInset })]}
       >
         {header && <View style={styles.column}>{header}</View>}
         {isScrollable ? (

@@ -35,7 +35,11 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, size === 'compact' && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -68,6 +72,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: spacing.xs },
+  wrapping: { flexShrink: 1, flexWrap: 'wrap' },
   option: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTripOffset } from '../../hooks/useTripOffset';
 import type { VerificationReport, VerifiedSegment } from '../../services/verification/types';
-import { spacing } from '../../theme';
 import { ReportSummary } from './ReportSummary';
 import { SegmentDetailsDialog } from './SegmentDetailsDialog';
 import { VerifiedSegmentRow } from './VerifiedSegmentRow';
@@ -28,7 +26,6 @@ export function ReportList({ report, spansTrips }: ReportListProps) {
         data={report.segments}
         keyExtractor={({ id }) => id}
         tabIndex={0}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={<ReportSummary report={report} />}
         renderItem={({ item, index }) => (
           <VerifiedSegmentRow
@@ -53,7 +50,3 @@ export function ReportList({ report, spansTrips }: ReportListProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-});

@@ -50,6 +50,6 @@ export function ReportSummary({ report }: ReportSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.ms, paddingBottom: spacing.ms },
+  summary: { gap: spacing.ms, paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
   verdict: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
 });

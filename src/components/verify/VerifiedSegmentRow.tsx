@@ -6,10 +6,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import type { VerifiedSegment } from '../../services/verification/types';
 import { formatShortHash } from '../../telemetry';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatUpperBound } from '../../utils/verificationText';
 import { ChainStatusChip } from '../clips/ChainStatusChip';
-import { Icon, Text, Touchable } from '../ui';
+import { CardSlice, Icon, Text, Touchable } from '../ui';
 
 interface VerifiedSegmentRowProps {
   result: VerifiedSegment;
@@ -20,7 +20,6 @@ interface VerifiedSegmentRowProps {
   onPress: () => void;
 }
 
-/** One row of a list that looks like a single card. */
 export function VerifiedSegmentRow({
   result,
   time,
@@ -34,18 +33,11 @@ export function VerifiedSegmentRow({
   const formatters = useFormatters();
 
   return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.firstCell,
-        isLast && styles.lastCell,
-        { backgroundColor: colors.surface, borderColor: colors.outline },
-      ]}
-    >
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       {precedingGap && (
         <View style={[styles.gap, { backgroundColor: colors.warningTint }]}>
           <Icon name="pause-circle" size={16} color="warning" />
-          <Text variant="caption" color="warning" isBold>
+          <Text variant="caption" color="warning" isBold style={styles.texts}>
             {t('verify.gaps.row', {
               duration: formatUpperBound(precedingGap.durationMs, formatters),
             })}
@@ -66,14 +58,11 @@ export function VerifiedSegmentRow({
         </View>
         <ChainStatusChip status={result.status} />
       </Touchable>
-    </View>
+    </CardSlice>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },
-  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md },
-  lastCell: { borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md },
   gap: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,7 +70,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.ms,
     paddingVertical: spacing.xs,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.ms },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.ms,
+  },
   number: { minWidth: spacing.lg + spacing.xs },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: 110 },
 });

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface RadioListProps<Value> {
   /** Names the group for screen readers. */
