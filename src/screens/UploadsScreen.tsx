@@ -85,7 +85,6 @@ export function UploadsScreen() {
       )}
       {selectedItem && (
         <ActionSheet
-          isVisible
           title={formatDayAndTime(selectedItem.startedAtMs)}
           options={[
             {

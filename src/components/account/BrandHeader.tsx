@@ -31,11 +31,12 @@ export function BrandHeader() {
         </Text>
         <Icon name="chevron-down" size={14} color="secondaryText" />
       </Touchable>
-      <LanguageSheet
-        isVisible={isSheetVisible}
-        onSelect={(locale) => updateSettings({ locale })}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <LanguageSheet
+          onSelect={(locale) => updateSettings({ locale })}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
       <ErrorDialog message={errorMessage} onClose={clearError} />
     </View>
   );

@@ -16,7 +16,6 @@ export function ClipOverlays({ menu }: ClipOverlaysProps) {
     case 'menu':
       return (
         <ActionSheet
-          isVisible
           title={menu.getMenuTitle(overlay.target)}
           options={menu.getMenuOptions(overlay.target)}
           onClose={closeOverlay}

@@ -24,7 +24,6 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
     const title = t('clips.delete.progressTitle');
     return (
       <Dialog
-        isVisible
         icon="trash-outline"
         tone="error"
         title={title}
@@ -54,7 +53,6 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
 
   return (
     <Dialog
-      isVisible
       icon="trash-outline"
       tone="error"
       title={t('clips.delete.title', { count: segmentCount })}

@@ -36,7 +36,6 @@ export function RestoreDialog({ segments, onClose, onRestored }: RestoreDialogPr
 
   return (
     <Dialog
-      isVisible
       icon="cloud-download-outline"
       title={title}
       message={t('clips.restore.body')}

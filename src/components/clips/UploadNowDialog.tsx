@@ -26,7 +26,6 @@ export function UploadNowDialog({ segmentIds, onClose }: UploadNowDialogProps) {
 
   return (
     <Dialog
-      isVisible
       icon="cloud-upload-outline"
       title={t('clips.uploadNow.title', { size: formatBytes(sizeBytes) })}
       message={t('clips.uploadNow.body', { count: segmentIds.length })}

@@ -15,7 +15,6 @@ export function FileExportDialog({ fileExport }: FileExportDialogProps) {
   if (errorMessage) {
     return (
       <Dialog
-        isVisible
         icon="warning-outline"
         tone="error"
         title={t('export.failed')}
@@ -26,9 +25,11 @@ export function FileExportDialog({ fileExport }: FileExportDialogProps) {
       />
     );
   }
+  if (!isBusy) return null;
+
   const title = t(`export.phase.${progress.phase}`);
   return (
-    <Dialog isVisible={isBusy} icon="archive-outline" title={title} onClose={fileExport.cancel}>
+    <Dialog icon="archive-outline" title={title} onClose={fileExport.cancel}>
       <ProgressBar label={title} fraction={progress.fraction} />
     </Dialog>
   );

@@ -21,7 +21,6 @@ export function RevokeShareDialog({ shareId, onClose, onRevoked }: RevokeShareDi
 
   return (
     <Dialog
-      isVisible
       icon="unlink"
       tone="error"
       title={t('shares.revoke.title')}

@@ -17,7 +17,6 @@ export function ShareCreatedDialog({ share, onClose }: ShareCreatedDialogProps) 
 
   return (
     <Dialog
-      isVisible
       icon="link"
       tone="success"
       title={t('export.link.created')}

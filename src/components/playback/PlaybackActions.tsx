@@ -55,13 +55,14 @@ export function PlaybackActions({ segment, onPause }: PlaybackActionsProps) {
           isDisabled={!canDeleteSegment(segment)}
           onPress={() => openDialog('delete')}
         />
-        <ActionSheet
-          isVisible={dialog === 'protect'}
-          title={t('playback.protectTitle')}
-          message={t('playback.protectBody')}
-          options={protection.getSegmentOptions(segment)}
-          onClose={() => setDialog(null)}
-        />
+        {dialog === 'protect' && (
+          <ActionSheet
+            title={t('playback.protectTitle')}
+            message={t('playback.protectBody')}
+            options={protection.getSegmentOptions(segment)}
+            onClose={() => setDialog(null)}
+          />
+        )}
         {dialog === 'delete' && <DeleteDialog selection={params} onClose={() => setDialog(null)} />}
         <ErrorDialog message={protection.errorMessage} onClose={protection.clearError} />
       </View>

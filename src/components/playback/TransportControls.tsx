@@ -77,16 +77,17 @@ export function TransportControls({
           style={styles.edgeButton}
         />
       </View>
-      <ActionSheet
-        isVisible={isRateSheetVisible}
-        title={t('playback.rate')}
-        options={PLAYBACK_RATES.map((rate) => ({
-          label: formatRate(rate),
-          isSelected: rate === playback.playbackRate,
-          onPress: () => playback.setPlaybackRate(rate),
-        }))}
-        onClose={() => setIsRateSheetVisible(false)}
-      />
+      {isRateSheetVisible && (
+        <ActionSheet
+          title={t('playback.rate')}
+          options={PLAYBACK_RATES.map((rate) => ({
+            label: formatRate(rate),
+            isSelected: rate === playback.playbackRate,
+            onPress: () => playback.setPlaybackRate(rate),
+          }))}
+          onClose={() => setIsRateSheetVisible(false)}
+        />
+      )}
     </View>
   );
 }

@@ -36,15 +36,18 @@ export function AudioRow({ settings, updateSettings, isLocked }: AudioRowProps) 
         isDisabled={isLocked}
         onChange={(isOn) => (isOn ? enableAudio.run() : updateSettings({ isAudioEnabled: false }))}
       />
-      <Dialog
-        isVisible={isMicrophoneDenied}
-        icon="mic-off-outline"
-        title={t('settings.recording.microphoneTitle')}
-        message={t('settings.recording.microphoneMessage')}
-        errorMessage={openSystemSettings.errorMessage}
-        actions={[{ label: t('settings.recording.openSettings'), onPress: openSystemSettings.run }]}
-        onClose={() => setIsMicrophoneDenied(false)}
-      />
+      {isMicrophoneDenied && (
+        <Dialog
+          icon="mic-off-outline"
+          title={t('settings.recording.microphoneTitle')}
+          message={t('settings.recording.microphoneMessage')}
+          errorMessage={openSystemSettings.errorMessage}
+          actions={[
+            { label: t('settings.recording.openSettings'), onPress: openSystemSettings.run },
+          ]}
+          onClose={() => setIsMicrophoneDenied(false)}
+        />
+      )}
       <ErrorDialog message={enableAudio.errorMessage} onClose={enableAudio.clearError} />
     </>
   );

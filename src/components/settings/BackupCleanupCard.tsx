@@ -50,23 +50,24 @@ export function BackupCleanupCard() {
           })}
         />
       )}
-      <Dialog
-        isVisible={isConfirming}
-        icon="trash-outline"
-        tone="error"
-        title={t('settings.cleanup.removeTitle', { age: formatAge(ageDays) })}
-        message={t('settings.cleanup.warning')}
-        errorMessage={cleanup.errorMessage}
-        actions={[
-          {
-            variant: 'destructive',
-            label: t('common.delete'),
-            isBusy: cleanup.isBusy,
-            onPress: cleanup.run,
-          },
-        ]}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <Dialog
+          icon="trash-outline"
+          tone="error"
+          title={t('settings.cleanup.removeTitle', { age: formatAge(ageDays) })}
+          message={t('settings.cleanup.warning')}
+          errorMessage={cleanup.errorMessage}
+          actions={[
+            {
+              variant: 'destructive',
+              label: t('common.delete'),
+              isBusy: cleanup.isBusy,
+              onPress: cleanup.run,
+            },
+          ]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Card>
   );
 }

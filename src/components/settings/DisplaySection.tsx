@@ -49,23 +49,22 @@ export function DisplaySection({ settings, updateSettings }: SettingsEditor) {
           onPress={() => setOpenSheet('theme')}
         />
       </SettingsSection>
-      <LanguageSheet
-        isVisible={openSheet === 'language'}
-        onSelect={(locale) => updateSettings({ locale })}
-        onClose={closeSheet}
-      />
-      <ActionSheet
-        isVisible={openSheet === 'theme'}
-        title={t('settings.display.theme')}
-        message={t('settings.display.themeNote')}
-        options={THEMES.map(({ theme, icon }) => ({
-          icon,
-          label: t(`settings.display.themes.${theme}`),
-          isSelected: theme === settings.theme,
-          onPress: () => updateSettings({ theme }),
-        }))}
-        onClose={closeSheet}
-      />
+      {openSheet === 'language' && (
+        <LanguageSheet onSelect={(locale) => updateSettings({ locale })} onClose={closeSheet} />
+      )}
+      {openSheet === 'theme' && (
+        <ActionSheet
+          title={t('settings.display.theme')}
+          message={t('settings.display.themeNote')}
+          options={THEMES.map(({ theme, icon }) => ({
+            icon,
+            label: t(`settings.display.themes.${theme}`),
+            isSelected: theme === settings.theme,
+            onPress: () => updateSettings({ theme }),
+          }))}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

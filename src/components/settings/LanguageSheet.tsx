@@ -6,18 +6,16 @@ import { type Locale, LOCALES } from '../../types/domain';
 import { ActionSheet } from '../ui';
 
 interface LanguageSheetProps {
-  isVisible: boolean;
   onSelect: (locale: Locale) => void;
   onClose: () => void;
 }
 
-export function LanguageSheet({ isVisible, onSelect, onClose }: LanguageSheetProps) {
+export function LanguageSheet({ onSelect, onClose }: LanguageSheetProps) {
   const { t } = useTranslation();
   const currentLocale = useLocale();
 
   return (
     <ActionSheet
-      isVisible={isVisible}
       title={t('common.language')}
       options={LOCALES.map((locale) => ({
         label: LOCALE_NAMES[locale],

@@ -57,23 +57,24 @@ export function LoopStorageRow({ settings, updateSettings }: SettingsEditor) {
         onChange={(stopIndex) => setDraftCapMB(CAP_STOPS_MB[stopIndex] ?? null)}
         onCommit={commitStop}
       />
-      <Dialog
-        isVisible={isConfirming}
-        icon="repeat"
-        tone="warning"
-        title={t('settings.recording.lowerLoopTitle', { size })}
-        message={t('settings.recording.lowerLoopMessage', {
-          used: formatBytes(segments.usage$.localBytes.peek()),
-        })}
-        actions={[
-          {
-            variant: 'destructive',
-            label: t('settings.recording.lowerLoopConfirm'),
-            onPress: () => saveCap(capMB),
-          },
-        ]}
-        onClose={discardDraft}
-      />
+      {isConfirming && (
+        <Dialog
+          icon="repeat"
+          tone="warning"
+          title={t('settings.recording.lowerLoopTitle', { size })}
+          message={t('settings.recording.lowerLoopMessage', {
+            used: formatBytes(segments.usage$.localBytes.peek()),
+          })}
+          actions={[
+            {
+              variant: 'destructive',
+              label: t('settings.recording.lowerLoopConfirm'),
+              onPress: () => saveCap(capMB),
+            },
+          ]}
+          onClose={discardDraft}
+        />
+      )}
     </>
   );
 }

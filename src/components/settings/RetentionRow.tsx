@@ -30,19 +30,19 @@ export function RetentionRow({ settings, updateSettings }: SettingsEditor) {
         value={formatRule(settings.backupRetentionDays)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <ActionSheet
-        isVisible={isSheetVisible}
-        title={title}
-        options={[null, ...CLEANUP_AGES_DAYS].map((days) => ({
-          label: formatRule(days),
-          isSelected: days === settings.backupRetentionDays,
-          onPress: () => (days === null ? saveRule(null) : setUnconfirmedDays(days)),
-        }))}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <ActionSheet
+          title={title}
+          options={[null, ...CLEANUP_AGES_DAYS].map((days) => ({
+            label: formatRule(days),
+            isSelected: days === settings.backupRetentionDays,
+            onPress: () => (days === null ? saveRule(null) : setUnconfirmedDays(days)),
+          }))}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
       {unconfirmedDays !== null && (
         <Dialog
-          isVisible
           icon="timer-outline"
           tone="error"
           title={t('settings.cleanup.ruleTitle', { age: formatAge(unconfirmedDays) })}

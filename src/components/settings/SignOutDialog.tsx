@@ -20,7 +20,6 @@ export function SignOutDialog({ onClose }: SignOutDialogProps) {
 
   return (
     <Dialog
-      isVisible
       icon="log-out-outline"
       title={t('settings.account.signOutTitle')}
       message={t('settings.account.signOutMessage')}

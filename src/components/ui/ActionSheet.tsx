@@ -25,16 +25,15 @@ export interface ActionSheetOption {
 }
 
 interface ActionSheetProps {
-  isVisible: boolean;
   title: string;
   message?: string;
   options: ActionSheetOption[];
   onClose: () => void;
 }
 
-export function ActionSheet({ isVisible, title, message, options, onClose }: ActionSheetProps) {
+/** Open while mounted. */
+export function ActionSheet({ title, message, options, onClose }: ActionSheetProps) {
   const { t } = useTranslation();
-  if (!isVisible) return null;
 
   return (
     <ModalPanel label={title} position="bottom" onClose={onClose}>

@@ -11,7 +11,6 @@ import { ModalPanel } from './ModalPanel';
 import { PanelHeading } from './PanelHeading';
 
 interface DialogProps {
-  isVisible: boolean;
   title: string;
   message?: string;
   icon?: IconName;
@@ -25,8 +24,8 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** Open while mounted. */
 export function Dialog({
-  isVisible,
   title,
   message,
   icon,
@@ -38,7 +37,6 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
-  if (!isVisible) return null;
   const isBusy = actions.some((action) => action.isBusy);
 
   return (

@@ -14,7 +14,6 @@ export function ErrorDialog({ message, onClose }: ErrorDialogProps) {
 
   return (
     <Dialog
-      isVisible
       icon="alert-circle"
       tone="error"
       title={t('failure.errorTitle')}

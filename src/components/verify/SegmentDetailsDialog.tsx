@@ -38,7 +38,6 @@ export function SegmentDetailsDialog({
 
   return (
     <Dialog
-      isVisible
       {...CHAIN_STATUS_APPEARANCE[status]}
       title={t('clips.clip.title', {
         number: segment.index + 1,
