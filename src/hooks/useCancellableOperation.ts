@@ -1,13 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { OperationOptions, Progress } from '../types/domain';
+import type { Progress } from '../types/domain';
 import { useAsyncAction } from './useAsyncAction';
 
+interface CancellableOptions<Update> {
+  signal: AbortSignal;
+  onProgress: (progress: Update) => void;
+}
+
 /** `useAsyncAction` for an operation with progress. Unmounting cancels the operation. */
-export function useCancellableOperation<Args extends unknown[]>(
-  operation: (options: OperationOptions, ...args: Args) => Promise<void>,
+export function useCancellableOperation<Args extends unknown[], Update = Progress>(
+  operation: (options: CancellableOptions<Update>, ...args: Args) => Promise<unknown>,
 ) {
-  const [progress, setProgress] = useState<Progress | null>(null);
+  const [progress, setProgress] = useState<Update | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
   const action = useAsyncAction((...args: Args) => {
@@ -19,5 +24,5 @@ export function useCancellableOperation<Args extends unknown[]>(
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  return { ...action, progress };
+  return { ...action, progress, cancel: () => controllerRef.current?.abort() };
 }

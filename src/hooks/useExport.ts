@@ -1,25 +1,20 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback } from 'react';
 
-import type { ExportOptions, ExportPhase, ExportRange } from '../services/export/types';
+import type { ExportPhase, ExportRange } from '../services/export/types';
 import type { SegmentsService } from '../services/segments/types';
 import type { OperationOptions } from '../types/domain';
-import { useAsyncAction } from './useAsyncAction';
 import { useAsyncQuery } from './useAsyncQuery';
+import { useCancellableOperation } from './useCancellableOperation';
 import { useSegmentsQuery } from './useSegmentsQuery';
 import { useServices } from './useServices';
 
-const INITIAL_PROGRESS: { phase: ExportPhase; fraction: number } = {
-  phase: 'verifying',
-  fraction: 0,
-};
+type ExportProgress = { phase: ExportPhase; fraction: number };
 
 export type FileExport = ReturnType<typeof useExport>['fileExport'];
 
 /** The summary and verdict of the memoized `range`, and the export of its files. */
 export function useExport(range: ExportRange) {
   const { exports } = useServices();
-  const [progress, setProgress] = useState(INITIAL_PROGRESS);
-  const controllerRef = useRef<AbortController | null>(null);
 
   const summary = useSegmentsQuery(useCallback(() => exports.getSummary(range), [exports, range]));
   const isConfirmed = useSegmentsQuery(
@@ -37,20 +32,18 @@ export function useExport(range: ExportRange) {
     isConfirmed,
   );
 
-  const fileExport = useAsyncAction((exportFile: (options: ExportOptions) => Promise<unknown>) => {
-    controllerRef.current = new AbortController();
-    setProgress(INITIAL_PROGRESS);
-    return exportFile({ signal: controllerRef.current.signal, onProgress: setProgress });
-  });
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const fileExport = useCancellableOperation<[videoSegmentId?: string], ExportProgress>(
+    (options, videoSegmentId) =>
+      videoSegmentId === undefined
+        ? exports.exportBundle(range, options)
+        : exports.exportVideo(videoSegmentId, options),
+  );
 
   return {
     summary,
     verdictQuery,
-    fileExport: { ...fileExport, progress, cancel: () => controllerRef.current?.abort() },
-    exportBundle: () => fileExport.run((options) => exports.exportBundle(range, options)),
-    exportVideo: (segmentId: string) =>
-      fileExport.run((options) => exports.exportVideo(segmentId, options)),
+    fileExport,
+    exportBundle: () => fileExport.run(),
+    exportVideo: (segmentId: string) => fileExport.run(segmentId),
   };
 }

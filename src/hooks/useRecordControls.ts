@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { PermissionName } from '../services/platform';
 import { useAsyncAction } from './useAsyncAction';
+import { useIsAudioOn } from './useIsAudioOn';
 import { useServices } from './useServices';
 
 export type RecordControls = ReturnType<typeof useRecordControls>;
@@ -12,12 +13,7 @@ export function useRecordControls() {
   const { permissions, platform, recording, settings } = useServices();
   const camera = useSelector(settings.settings$.camera);
   const cameraStatus = useSelector(permissions.statuses$.camera);
-  // The microphone can be revoked in the system settings while the audio setting stays on.
-  const isAudioOn = useSelector(
-    () =>
-      settings.settings$.isAudioEnabled.get() &&
-      permissions.statuses$.microphone.get() === 'granted',
-  );
+  const isAudioOn = useIsAudioOn();
   const [prompt, setPrompt] = useState<'stayOnScreen' | 'microphoneDenied' | null>(null);
   const { run, errorMessage, clearError } = useAsyncAction((action: () => unknown) => action());
 

@@ -13,6 +13,6 @@ export function useTripFacts({ durationMs, distanceM, segmentCount }: Trip): str
   return [
     formatDuration(durationMs),
     ...(distanceM < MIN_SHOWN_DISTANCE_M ? [] : [formatDistance(distanceM)]),
-    t('clips.trip.clipCount', { count: segmentCount }),
+    t('common.clipCount', { count: segmentCount }),
   ].join(' · ');
 }

@@ -27,10 +27,10 @@ export function FileExportDialog({ fileExport }: FileExportDialogProps) {
   }
   if (!isBusy) return null;
 
-  const title = t(`export.phase.${progress.phase}`);
+  const title = t(`export.phase.${progress?.phase ?? 'verifying'}`);
   return (
     <Dialog icon="archive-outline" title={title} onClose={fileExport.cancel}>
-      <ProgressBar label={title} fraction={progress.fraction} />
+      <ProgressBar label={title} fraction={progress?.fraction ?? 0} />
     </Dialog>
   );
 }

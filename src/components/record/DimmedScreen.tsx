@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import type { RecordNotice } from '../../hooks/useRecordNotices';
+import type { RecordNotice } from '../../hooks/useNoticeFactory';
 import { spacing, toneColorNames, videoColors } from '../../theme';
 import { getInsetPadding } from '../../utils/insetPadding';
 import { Icon, Text, Touchable, WindowModal } from '../ui';

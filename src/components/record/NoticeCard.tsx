@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 
-import type { RecordNotice } from '../../hooks/useRecordNotices';
+import type { RecordNotice } from '../../hooks/useNoticeFactory';
 import { useTheme } from '../../hooks/useTheme';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { toneColorNames } from '../../theme';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { RecordNotice } from '../../hooks/useRecordNotices';
+import type { RecordNotice } from '../../hooks/useNoticeFactory';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Touchable } from '../ui';
 import { NoticeCard } from './NoticeCard';

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsRecording } from '../../hooks/useIsRecording';
 import type { RecordControls } from '../../hooks/useRecordControls';
-import type { RecordNotice } from '../../hooks/useRecordNotices';
+import type { RecordNotice } from '../../hooks/useNoticeFactory';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { spacing, videoColors } from '../../theme';
 import { CaptureToggles } from './CaptureToggles';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStopNotices } from '../../hooks/useRecordNotices';
+import { useStopNotices } from '../../hooks/useStopNotices';
 import { useTripFacts } from '../../hooks/useTripFacts';
 import { useTripSummary } from '../../hooks/useTripSummary';
 import type { TripSummary } from '../../services/recording/types';

@@ -37,7 +37,7 @@ export function RecordingSection(editor: SettingsEditor) {
           />
         }
       />
-      <AudioRow {...editor} isLocked={isRecording} />
+      <AudioRow updateSettings={updateSettings} isLocked={isRecording} />
       <LoopStorageRow {...editor} />
       <ImpactSensitivityRow {...editor} />
       <SwitchRow

@@ -44,8 +44,6 @@ export const clips = {
     failed: 'Upload failed',
   },
   trip: {
-    clipCount_one: '{{count}} clip',
-    clipCount_other: '{{count}} clips',
     recording: 'Recording',
     menu: 'Actions for the trip of {{time}}',
     protect: 'Protect whole trip',

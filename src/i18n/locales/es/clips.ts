@@ -47,8 +47,6 @@ export const clips: Translation<typeof source> = {
     failed: 'Error al subir',
   },
   trip: {
-    clipCount_one: '{{count}} clip',
-    clipCount_other: '{{count}} clips',
     recording: 'Grabando',
     menu: 'Acciones del trayecto de {{time}}',
     protect: 'Proteger todo el trayecto',

@@ -11,10 +11,8 @@ export const settings: Translation<typeof source> = {
     front: 'Frontal',
     audio: 'Grabar audio',
     locked: 'Bloqueado al grabar',
-    microphoneTitle: 'El micrófono no tiene permiso',
     microphoneMessage:
       'Permite el micrófono en los ajustes del teléfono y luego activa Grabar audio.',
-    openSettings: 'Abrir ajustes',
     autoStart: 'Grabar al abrir',
     autoStartDescription: 'Empieza en cuanto abres Roadseal',
     loop: 'Espacio del bucle',

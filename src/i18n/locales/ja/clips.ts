@@ -47,7 +47,6 @@ export const clips: Translation<typeof source> = {
     failed: '送信に失敗',
   },
   trip: {
-    clipCount_other: '{{count}}件',
     recording: '録画中',
     menu: '{{time}}の走行の操作',
     protect: '走行全体を保護',

@@ -47,7 +47,6 @@ export const clips: Translation<typeof source> = {
     failed: '업로드 실패',
   },
   trip: {
-    clipCount_other: '클립 {{count}}개',
     recording: '녹화 중',
     menu: '{{time}} 주행 메뉴',
     protect: '주행 전체 보호',
