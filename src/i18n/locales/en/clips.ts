@@ -70,7 +70,7 @@ export const clips = {
     title: 'Upload {{size}} now?',
     body_one: '{{count}} clip goes first, on mobile data if there is no Wi-Fi.',
     body_other: '{{count}} clips go first, on mobile data if there is no Wi-Fi.',
-    offline: 'You are offline. The upload starts as soon as there is a signal.',
+    offline: 'You’re offline. The upload starts as soon as there is a signal.',
   },
   delete: {
     title_one: 'Delete this clip?',
@@ -85,7 +85,7 @@ export const clips = {
     phone: 'Delete from this phone',
     phoneAndBackup: 'Delete from this phone and backup',
     backup: 'Delete from backup',
-    offline: 'You are offline. The backup is deleted when you reconnect.',
+    offline: 'You’re offline. The backup is deleted when you reconnect.',
     progressTitle: 'Deleting…',
     progress: '{{completed}} of {{total}}',
   },

@@ -8,5 +8,5 @@ export const announcements: Translation<typeof source> = {
   emptyMessage: 'Aquí aparecerán las novedades de Roadseal.',
   errorTitle: 'No se pudieron cargar los avisos',
   cachedOffline: 'Sin conexión. Estos son los avisos guardados en el teléfono.',
-  cachedError: 'No se pudo buscar avisos nuevos. Estos son los guardados.',
+  cachedError: 'No se pudieron buscar avisos nuevos. Estos son los guardados.',
 };

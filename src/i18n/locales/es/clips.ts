@@ -31,7 +31,7 @@ export const clips: Translation<typeof source> = {
     intact: 'Intacto',
     modified: 'Modificado',
     missing: 'Ausente',
-    pruned: 'Depurado',
+    pruned: 'Sobrescrito',
     deleted: 'Eliminado',
   },
   backupOnly: 'Solo en copia',

@@ -14,8 +14,7 @@ export const errors: Translation<typeof source> = {
   google_sign_in_unavailable: 'Ahora no se puede iniciar sesión con Google.',
   quota_exceeded: 'Tu copia de seguridad está llena. Libera espacio en Ajustes.',
   not_in_backup: 'Este clip no está en tu copia de seguridad.',
-  removed_from_backup:
-    'Este clip se eliminó de tu copia de seguridad y no se puede volver a subir.',
+  removed_from_backup: 'Este clip se quitó de tu copia de seguridad y no se puede volver a subir.',
   backup_damaged: 'La copia no coincide con su sello, así que no se ha usado.',
   storage_full: 'No hay espacio suficiente en el teléfono. Libera espacio y vuelve a intentarlo.',
   not_backed_up: 'Algunos de estos clips aún no tienen copia de seguridad.',

@@ -7,7 +7,7 @@ export const exportScreen: Translation<typeof source> = {
     label: 'Qué exportar',
     segment: 'Este clip',
     incident: '±2 minutos',
-    trip: 'Todo el viaje',
+    trip: 'Todo el trayecto',
   },
   routeNotice: 'Quien lo revise solo verá este tramo de tu ruta.',
   verdict: {

@@ -14,7 +14,7 @@ export const exportReadme = {
   route: 'la ruta, para programas de mapas',
   limitsHeading: 'Lo que la comprobación no demuestra',
   limits:
-    'No demuestra que la cámara captara una escena real, que la posición GPS fuera cierta ni que esta exportación incluya todos los clips del viaje. Confía en la clave y el reloj del operador del servidor.',
+    'No demuestra que la cámara captara una escena real, que la posición GPS fuera cierta ni que esta exportación incluya todos los clips del trayecto. Confía en la clave y el reloj del operador del servidor.',
   forwarding:
     'Reenvíe este archivo ZIP sin modificarlo. Las aplicaciones de mensajería recodifican los vídeos que se envían sueltos, y entonces no superan la comprobación.',
 };

@@ -38,12 +38,12 @@ export const permissions: Translation<typeof source> = {
   notifications: {
     title: 'Entérate si se detiene la grabación',
     body: 'Roadseal te avisa con un sonido si la grabación se detiene sin que lo pidas, y te dice por qué.',
-    note: 'Los avisos son solo sobre tus grabaciones.',
+    note: 'Las alertas son solo sobre tus grabaciones.',
     backgroundNote:
       'La notificación también tiene los botones Detener y Proteger mientras usas otras apps.',
     allow: 'Permitir notificaciones',
     denied:
-      'No oirás ningún aviso si se detiene la grabación. Puedes permitir las notificaciones en los ajustes del teléfono.',
+      'No oirás ninguna alerta si se detiene la grabación. Puedes permitir las notificaciones en los ajustes del teléfono.',
   },
   battery: {
     title: 'Sigue grabando con otras apps',

@@ -58,8 +58,8 @@ export const record: Translation<typeof source> = {
     confirm: 'Entendido, empezar',
   },
   notice: {
-    more_one: '{{count}} aviso más',
-    more_other: '{{count}} avisos más',
+    more_one: '{{count}} mensaje más',
+    more_other: '{{count}} mensajes más',
     impact: {
       title: 'Impacto detectado · {{force}}',
       body: 'Los clips de antes, durante y después están protegidos.',
@@ -86,7 +86,7 @@ export const record: Translation<typeof source> = {
     },
     storageLow: {
       title: 'Queda poco espacio',
-      body: 'Se quitan los clips sin proteger más antiguos para hacer sitio.',
+      body: 'Se borran los clips sin proteger más antiguos para hacer sitio.',
     },
     loopCrowded: {
       title: 'Los clips protegidos llenan el bucle',

@@ -16,7 +16,7 @@ export const shares: Translation<typeof source> = {
   revoke: {
     action: 'Revocar',
     title: '¿Revocar este enlace?',
-    body: 'Dejará de funcionar al instante. Los archivos ya descargados no se pueden recuperar.',
+    body: 'Dejará de funcionar al instante. Quien ya haya descargado los archivos los conserva.',
     confirm: 'Revocar enlace',
   },
   empty: {

@@ -8,7 +8,7 @@ export const uploads: Translation<typeof source> = {
   emptyTitle: 'Aún no hay nada que subir',
   emptyMessage: 'Los clips se suben automáticamente en cuanto se sellan.',
   status: {
-    idle: 'Todo está guardado',
+    idle: 'Todo tiene copia',
     uploading_one: 'Subiendo {{count}} clip',
     uploading_other: 'Subiendo {{count}} clips',
     paused: 'En pausa',

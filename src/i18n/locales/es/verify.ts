@@ -7,7 +7,7 @@ export const verify: Translation<typeof source> = {
   scope: {
     label: 'Qué verificar',
     segment: 'Este clip',
-    trip: 'Todo el viaje',
+    trip: 'Todo el trayecto',
   },
   again: 'Verificar de nuevo',
   running: 'Comprobando los sellos…',
@@ -19,7 +19,7 @@ export const verify: Translation<typeof source> = {
   failed: 'No se pudo terminar la comprobación',
   empty: {
     title: 'Aún no hay nada que verificar',
-    body: 'Graba un viaje y comprueba aquí sus sellos.',
+    body: 'Graba un trayecto y comprueba aquí sus sellos.',
   },
   summary: {
     intact_one: 'Este clip está tal como se grabó.',
@@ -49,7 +49,7 @@ export const verify: Translation<typeof source> = {
     broken: 'La cadena está rota',
     brokenDetail: 'Un sello se cambió, se quitó o se movió',
     forked: 'El servidor tiene otros sellos',
-    forkedDetail: 'Estos clips no se pueden confirmar. Los próximos viajes inician otra cadena.',
+    forkedDetail: 'Estos clips no se pueden confirmar. Los próximos trayectos inician otra cadena.',
   },
   receipt: {
     valid: {
@@ -78,8 +78,8 @@ export const verify: Translation<typeof source> = {
     },
   },
   gaps: {
-    title_one: '{{count}} hueco en la grabación',
-    title_other: '{{count}} huecos en la grabación',
+    title_one: '{{count}} interrupción en la grabación',
+    title_other: '{{count}} interrupciones en la grabación',
     detail: '{{duration}} sin grabar en total',
     row: '{{duration}} sin grabar',
   },
@@ -93,7 +93,7 @@ export const verify: Translation<typeof source> = {
     link_hash_mismatch: 'Se cambió la hora, la duración o la huella del clip.',
     prev_link_mismatch: 'El sello no enlaza con el clip anterior.',
     sequence_mismatch: 'Se quitó o se movió un sello anterior.',
-    index_mismatch: 'El clip está fuera de orden en su viaje.',
+    index_mismatch: 'El clip está fuera de orden en su trayecto.',
     receipt_invalid: 'La firma del servidor no coincide con este clip.',
     file_absent: 'Falta el vídeo y no consta por qué.',
     interrupted: 'La grabación se cortó antes de guardar este clip.',

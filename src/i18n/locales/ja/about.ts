@@ -11,7 +11,7 @@ export const about: Translation<typeof source> = {
       description: '各クリップの電子指紋を前のクリップとつなぐため、編集や削除があれば分かります。',
     },
     confirm: {
-      title: 'サーバーが時刻を証明',
+      title: 'サーバーが時刻を確認',
       description: 'サーバーが封印を受け取った時刻に署名します。',
     },
     protect: {

@@ -28,10 +28,10 @@ export const clips: Translation<typeof source> = {
   },
   chain: {
     sealed: '封印済み',
-    intact: '改ざんなし',
+    intact: '改変なし',
     modified: '改変あり',
     missing: '欠落',
-    pruned: '整理済み',
+    pruned: '上書き済み',
     deleted: '削除済み',
   },
   backupOnly: 'バックアップのみ',
@@ -54,7 +54,7 @@ export const clips: Translation<typeof source> = {
     verify: '走行を検証',
     export: '走行を書き出す',
     delete: '走行を削除',
-    protectedCount_other: '{{count}}件を保護',
+    protectedCount_other: '{{count}}件を保護中',
   },
   clip: {
     title: 'クリップ{{number}} · {{time}}',

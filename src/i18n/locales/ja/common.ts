@@ -8,7 +8,7 @@ export const common: Translation<typeof source> = {
   close: '閉じる',
   continue: '続ける',
   delete: '削除',
-  dismiss: 'お知らせを閉じる',
+  dismiss: 'メッセージを閉じる',
   done: '完了',
   loading: '読み込み中',
   retry: '再試行',

@@ -11,7 +11,7 @@ export const exportScreen: Translation<typeof source> = {
   },
   routeNotice: '相手に見えるのはこの区間のルートだけです。',
   verdict: {
-    pass: '相手には「改ざんなし」と表示されます',
+    pass: '相手には「改変なし」と表示されます',
     warn: '相手には注意事項が表示されます',
     fail: '相手には検証失敗と表示されます',
     withoutVideo_other: '{{count}}件のクリップに動画がありません',

@@ -29,7 +29,7 @@ export const notifications: Translation<typeof source> = {
     },
     storage_full: {
       title: '録画を停止しました',
-      body: 'ストレージがいっぱいです – 空き容量を増やすか、クリップの保護を解除してください',
+      body: '容量がいっぱいです – 空きを増やすか保護を解除してください',
     },
     overheated: {
       title: '録画を停止しました',

@@ -58,7 +58,7 @@ export const permissions: Translation<typeof source> = {
     title: '保護したクリップをモバイル通信でもバックアップしますか？',
     body: '事故で端末が壊れると、未送信のクリップも失われます。ほかのクリップはWi-Fi接続時にだけ送信します。',
     allow: 'はい、すぐに送信',
-    allowDetail: '衝撃1回あたり約70MB',
+    allowDetail: '衝撃1回あたり約70 MB',
     wait: 'いいえ、Wi-Fiを待つ',
     waitDetail: '動画の送信に通信量を使いません',
   },

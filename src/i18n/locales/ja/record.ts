@@ -56,7 +56,7 @@ export const record: Translation<typeof source> = {
     confirm: '了解して開始',
   },
   notice: {
-    more_other: 'ほか{{count}}件のお知らせ',
+    more_other: 'ほか{{count}}件を表示',
     impact: {
       title: '衝撃を検知 · {{force}}',
       body: '衝撃時とその前後のクリップを保護しました。',
@@ -83,7 +83,7 @@ export const record: Translation<typeof source> = {
     },
     storageLow: {
       title: '空き容量が少なくなっています',
-      body: '保護されていない古いクリップから削除して容量を確保します。',
+      body: '保護されていない古いクリップから上書きして容量を確保します。',
     },
     loopCrowded: {
       title: '保護クリップが容量を圧迫しています',

@@ -18,8 +18,8 @@ export const settings: Translation<typeof source> = {
     loopDescription: '約{{duration}}の走行分',
     lowerLoopTitle: 'ループ容量を{{size}}に減らしますか？',
     lowerLoopMessage:
-      '現在クリップは{{used}}を使用しています。保護していない古いクリップは、未バックアップでも端末から消去されます。',
-    lowerLoopConfirm: '減らしてクリップを消去',
+      '現在クリップは{{used}}を使用しています。保護していない古いクリップは、未バックアップでも端末から削除されます。',
+    lowerLoopConfirm: '減らしてクリップを削除',
     impact: '衝撃感度',
     impactDescription: '値が小さいほど保護されやすくなります',
     permissions: '端末の権限',
@@ -31,7 +31,7 @@ export const settings: Translation<typeof source> = {
     protectedOnCellular: '保護クリップはモバイル通信も使用',
     protectedOnCellularDescription: '衝撃1回あたり約70 MB',
     sealNote:
-      'サーバーが時刻を証明できるよう、各クリップの封印（1 KB未満、映像・位置情報なし）は通信の種類を問わずすぐに送信されます。',
+      'サーバーが時刻を確認できるよう、各クリップの封印（1 KB未満、映像・位置情報なし）は通信の種類を問わずすぐに送信されます。',
   },
   storage: {
     section: 'ストレージ',

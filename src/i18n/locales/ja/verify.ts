@@ -84,7 +84,7 @@ export const verify: Translation<typeof source> = {
   reason: {
     file_mismatch: '動画が封印時のものと異なります。',
     gps_mismatch: 'GPS位置が封印時のものと異なります。',
-    link_hash_mismatch: 'クリップの時刻・長さ・指紋のいずれかが変更されています。',
+    link_hash_mismatch: 'クリップの時刻・長さ・電子指紋のいずれかが変更されています。',
     prev_link_mismatch: '封印が前のクリップとつながっていません。',
     sequence_mismatch: 'これより前の封印が削除または移動されています。',
     index_mismatch: 'クリップの順序が合っていません。',
@@ -93,7 +93,7 @@ export const verify: Translation<typeof source> = {
     interrupted: 'このクリップの保存前に録画が中断されました。',
   },
   details: {
-    sha256: '動画の指紋（SHA-256）',
+    sha256: '動画の電子指紋（SHA-256）',
     linkHash: '封印',
     receivedAt: 'サーバーの受信時刻',
     recoveredAt: 'アプリの再起動後に封印',

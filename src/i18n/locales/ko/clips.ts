@@ -18,7 +18,7 @@ export const clips: Translation<typeof source> = {
     },
     protected: {
       title: '보호된 클립이 없습니다',
-      body: '충격이 감지되거나 보호를 누른 클립은 덮어쓰지 않습니다.',
+      body: '충격이 감지되거나 보호를 누른 클립은 자동 정리되지 않습니다.',
     },
     notUploaded: {
       title: '업로드할 클립이 없습니다',
@@ -30,7 +30,7 @@ export const clips: Translation<typeof source> = {
     sealed: '봉인됨',
     intact: '원본 그대로',
     modified: '변조됨',
-    missing: '누락',
+    missing: '누락됨',
     pruned: '정리됨',
     deleted: '삭제됨',
   },
@@ -60,7 +60,7 @@ export const clips: Translation<typeof source> = {
     title: '클립 {{number}} · {{time}}',
     menu: '{{time}} 클립 메뉴',
     protect: '보호',
-    protectAround: '앞뒤 2분까지 보호',
+    protectAround: '전후 2분까지 보호',
     release: '보호 해제',
     restore: '백업에서 복원',
     verify: '검증',
@@ -90,7 +90,7 @@ export const clips: Translation<typeof source> = {
   protectedNotBackedUp_other: '보호된 클립 {{count}}개가 아직 백업되지 않았습니다',
   restore: {
     title_other: '백업에서 클립 {{count}}개 복원',
-    body: '내려받은 영상을 봉인과 대조한 뒤, 덮어쓰지 않도록 보호합니다.',
+    body: '다운로드한 영상을 봉인과 대조한 뒤, 자동 정리되지 않도록 보호합니다.',
     action: '{{size}} 다운로드',
   },
   importing: '백업된 주행을 찾는 중…',

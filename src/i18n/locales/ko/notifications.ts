@@ -20,16 +20,16 @@ export const notifications: Translation<typeof source> = {
       body: '카메라 영상이 들어오지 않습니다. 안전할 때 중지한 뒤 다시 시작해 주세요.',
     },
     camera_unavailable: {
-      title: '녹화 일시 중지',
+      title: '녹화 일시정지',
       body: '카메라를 사용할 수 없습니다. 사용할 수 있게 되면 바로 이어서 녹화합니다.',
     },
     app_in_background: {
-      title: '녹화 일시 중지',
+      title: '녹화 일시정지',
       body: '이 휴대폰에서는 Roadseal이 화면에 있을 때만 녹화됩니다. 앱으로 돌아가면 이어집니다.',
     },
     storage_full: {
       title: '녹화가 중지되었습니다',
-      body: '저장 공간 부족 – 공간을 확보하거나 클립 보호를 해제하세요',
+      body: '저장 공간 가득 참 – 공간을 확보하거나 클립 보호를 해제하세요',
     },
     overheated: {
       title: '녹화가 중지되었습니다',

@@ -49,7 +49,7 @@ export const permissions: Translation<typeof source> = {
   },
   dailyDriving: {
     title: '하루에 얼마나 운전하나요?',
-    body: '반복 녹화 공간이 차면 오래된 클립부터 덮어씁니다. 보호된 클립은 항상 남습니다.',
+    body: '반복 녹화 공간이 차면 오래된 클립부터 자동 정리됩니다. 보호된 클립은 항상 남습니다.',
     option: '{{duration}} 이내',
     size: '최대 {{size}} 사용',
     exceedsFreeSpace: '{{size}} 필요, 남은 공간 {{free}}',
@@ -58,7 +58,7 @@ export const permissions: Translation<typeof source> = {
     title: '보호된 클립을 모바일 데이터로도 백업할까요?',
     body: '사고로 휴대폰이 파손되면 보내지 못한 클립도 함께 사라집니다. 나머지 클립은 Wi-Fi에서만 백업합니다.',
     allow: '네, 바로 백업',
-    allowDetail: '충격 1회당 약 70MB',
+    allowDetail: '충격 1회당 약 70 MB',
     wait: '아니요, Wi-Fi에서만',
     waitDetail: '영상에 데이터를 쓰지 않습니다',
   },

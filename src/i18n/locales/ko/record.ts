@@ -6,7 +6,7 @@ export const record: Translation<typeof source> = {
     idle: '준비됨',
     starting: '시작 중…',
     recording: 'REC {{elapsed}}',
-    interrupted: '일시 중지됨',
+    interrupted: '일시정지됨',
     stopping: '봉인 중…',
   },
   gps: {
@@ -66,7 +66,7 @@ export const record: Translation<typeof source> = {
       body: '지금과 앞뒤의 클립을 보관합니다.',
     },
     microphonePaused: {
-      title: '마이크 일시 중지됨',
+      title: '마이크 일시정지됨',
       body: '통화나 다른 앱이 사용 중입니다. 영상은 계속 녹화됩니다.',
     },
     cameraInterrupted: {
@@ -83,7 +83,7 @@ export const record: Translation<typeof source> = {
     },
     storageLow: {
       title: '저장 공간 부족',
-      body: '보호되지 않은 오래된 클립부터 지워 공간을 확보합니다.',
+      body: '보호되지 않은 오래된 클립부터 정리해 공간을 확보합니다.',
     },
     loopCrowded: {
       title: '보호된 클립이 공간을 많이 차지합니다',
@@ -114,7 +114,7 @@ export const record: Translation<typeof source> = {
       title: '지난 녹화가 도중에 끊겼습니다',
       sealed: '녹화 중에 Roadseal이 종료되었습니다. 마지막 클립은 복구해 봉인했습니다.',
       missing:
-        '녹화 중에 Roadseal이 종료되었습니다. 마지막 클립은 읽을 수 없어 ‘누락’으로 표시했습니다.',
+        '녹화 중에 Roadseal이 종료되었습니다. 마지막 클립은 읽을 수 없어 ‘누락됨’으로 표시했습니다.',
       closed: '녹화 중에 Roadseal이 종료되었습니다. 그 전의 클립은 모두 봉인되어 있습니다.',
     },
     viewClips: '클립 보기',
@@ -123,7 +123,7 @@ export const record: Translation<typeof source> = {
   summary: {
     explanation: '노면 충격도 감지될 수 있습니다. 해제하지 않으면 클립은 계속 보호됩니다.',
     keep: '보관',
-    keepAround: '앞뒤 2분까지 보관',
+    keepAround: '전후 2분까지 보관',
     release: '해제',
     releaseAll: '모두 해제',
     share: '증거 공유',

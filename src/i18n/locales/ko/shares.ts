@@ -16,7 +16,7 @@ export const shares: Translation<typeof source> = {
   revoke: {
     action: '해제',
     title: '이 링크를 해제할까요?',
-    body: '링크가 즉시 작동하지 않습니다. 이미 내려받은 파일은 회수되지 않습니다.',
+    body: '링크가 즉시 작동하지 않습니다. 이미 다운로드한 파일은 회수되지 않습니다.',
     confirm: '링크 해제',
   },
   empty: {

@@ -3,11 +3,11 @@ import type { verify as source } from '../en/verify';
 
 export const verify: Translation<typeof source> = {
   title: '검증',
-  allRecordings: '전체 녹화',
+  allRecordings: '모든 녹화',
   scope: {
     label: '검증 범위',
     segment: '이 클립',
-    trip: '전체 주행',
+    trip: '주행 전체',
   },
   again: '다시 검증',
   running: '봉인 확인 중…',

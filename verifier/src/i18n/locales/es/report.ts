@@ -79,7 +79,7 @@ export const report = {
     intact: 'Intacto',
     modified: 'Modificado',
     missing: 'Ausente',
-    pruned: 'Depurado',
+    pruned: 'Sobrescrito',
     deleted: 'Eliminado',
   },
   receiptStatus: {

@@ -29,7 +29,8 @@ export const report = {
     file_absent:
       'マニフェストに記載された動画がファイルの中にありません。ZIP 全体かリンクを依頼してください。',
     interrupted: '録画が中断され、動画は保存されませんでした。端末はその事実を封印しています。',
-    pruned: '含まれていません。端末の申告では、空き容量を確保するためループ録画で消去されました。',
+    pruned:
+      '含まれていません。端末の申告では、空き容量を確保するためループ録画で上書きされました。',
     deleted: '含まれていません。端末の申告では、ドライバーが削除しました。',
     none: 'サーバーの確認がないため、封印がいつ作られたかはわかりません。',
     unverified: 'このサーバーが知らない鍵で確認されているため、時刻の裏付けはありません。',
@@ -51,14 +52,14 @@ export const report = {
       detail: '{{total}} 件中 {{completed}} 件が改変なし',
     },
     chain: {
-      success: 'チェーンは正常',
+      success: 'チェーンに途切れなし',
       successDetail: '各クリップが前のクリップにつながっています',
-      error: 'チェーンが切れています',
+      error: 'チェーンが途切れています',
       errorDetail: '記録の変更、削除、または入れ替えがあります',
       gaps_other: '録画の空白が {{count}} か所あります',
     },
     receipts: {
-      success: 'サーバーが確認済み',
+      success: 'サーバーで確認済み',
       warning: '確認の遅れや未確認あり',
       error: '無効な確認があります',
       detail: '{{total}} 件中 {{completed}} 件が録画から {{delay}}以内',
@@ -165,7 +166,7 @@ export const report = {
     size: '{{size}} バイト',
     states: {
       sealed: '保存中',
-      pruned: 'ループ録画で消去',
+      pruned: 'ループ録画で上書き',
       deleted: 'ドライバーが削除',
       missing: '消失',
     },

@@ -65,7 +65,7 @@ export const page = {
       body: '주소 전체를 복사했는지 확인하거나 운전자에게 새 링크를 요청하세요.',
     },
     share_revoked: {
-      title: '취소된 링크입니다',
+      title: '해제된 링크입니다',
       body: '운전자가 공유를 중단했습니다. 새 링크를 요청하세요. 이미 받은 ZIP은 계속 검증할 수 있습니다.',
     },
     share_expired: {
