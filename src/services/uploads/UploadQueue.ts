@@ -205,6 +205,7 @@ export class UploadQueue {
     return {
       segmentId: id,
       startedAtMs: Date.parse(startedAt),
+      utcOffsetMinutes: this.context.segments.getTrip(segment.tripId)?.utcOffsetMinutes ?? 0,
       protectReason,
       thumbnailPath,
       // No query of this class returns a segment in the state `none`.

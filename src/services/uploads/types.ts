@@ -34,6 +34,8 @@ export type UploadErrorCode = (typeof UPLOAD_ERROR_CODES)[number];
 export interface UploadItem {
   segmentId: string;
   startedAtMs: number;
+  /** The offset in which the segment's trip was recorded. */
+  utcOffsetMinutes: number;
   protectReason: ProtectReason | null;
   thumbnailPath: string | null;
   state: 'queued' | 'uploading' | 'failed' | 'uploaded';

@@ -13,6 +13,15 @@ const listSentBlocks = (api) => api.listCalls('writeBlock').map(({ args }) => ar
 const listStartedIds = (api) => api.listCalls('createUpload').map(({ args }) => args[0].segmentId);
 
 describe('the upload queue', () => {
+  it("lists a segment with its trip's UTC offset", async () => {
+    const { app } = await launchWithTrip(1, { networkType: 'none' });
+
+    app.platform.clock.utcOffsetMinutes = 540;
+    await recordTrip(app, 10_000);
+
+    expect(app.uploads.listQueuedItems(2).map((item) => item.utcOffsetMinutes)).toEqual([0, 540]);
+  });
+
   it('lists segments recorded offline as queued', async () => {
     const { app } = await launchOffline(2);
 
