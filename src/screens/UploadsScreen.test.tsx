@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createTestServices, TEST_CREDENTIALS } from '../../dev/fakes/createTestServices';
@@ -81,6 +82,40 @@ it('gives the reason for a failed upload', async () => {
 
   expect(screen.getByText('1 clip wasn’t backed up')).toBeOnTheScreen();
   expect(screen.getByText(/The file is missing/)).toBeOnTheScreen();
+});
+
+it('counts the clips that the loop removed before their backup', async () => {
+  const services = await createTestServices({ settings: { loopCapMB: 1024 } });
+  services.platform.network.setValue('none');
+  // Each segment takes 60 MiB, so the cap holds 17 of the 19.
+  services.platform.recorder.bytesPerSecond = 2 * 2 ** 20;
+  await recordTrip(services, 19 * 30_000);
+
+  await renderScreen('/uploads', { services });
+
+  expect(screen.getByText(/The loop removed 2 clips before they were backed up/)).toBeOnTheScreen();
+});
+
+it('shows times in the UTC offset that the trip was recorded in', async () => {
+  const services = await createTestServices();
+  services.platform.clock.utcOffsetMinutes = 540;
+  await recordTrip(services, 10_000);
+  services.platform.clock.utcOffsetMinutes = 0;
+
+  await renderScreen('/uploads', { services });
+
+  expect(screen.getByText('17:00:00')).toBeOnTheScreen();
+});
+
+it('catches up with uploads that finished behind another tab', async () => {
+  const services = await renderQueue('none');
+  await act(async () => router.navigate('/clips'));
+  act(() => services.platform.network.setValue('wifi'));
+  await advanceTime(services, 1000);
+
+  await act(async () => router.navigate('/uploads'));
+
+  expect(screen.getByText('All backed up')).toBeOnTheScreen();
 });
 
 it('leads to Backup space when the backup is full', async () => {

@@ -85,7 +85,7 @@ export function UploadsScreen() {
       )}
       {selectedItem && (
         <ActionSheet
-          title={formatDayAndTime(selectedItem.startedAtMs)}
+          title={formatDayAndTime(selectedItem.startedAtMs, selectedItem.utcOffsetMinutes)}
           options={[
             {
               icon: 'cloud-upload-outline',

@@ -20,7 +20,7 @@ interface ShareLinkCardProps {
 export function ShareLinkCard({ range, summary }: ShareLinkCardProps) {
   const { t } = useTranslation();
   const { summary$ } = useServices().uploads;
-  const isUploading = useSelector(() => summary$.status.get() === 'uploading');
+  const isUploading = useSelector(() => summary$.get().status === 'uploading');
   const { expiryDays, setExpiryDays, creation, share, clearShare } = useShareCreation(range);
   const [uploadSegmentIds, setUploadSegmentIds] = useState<string[] | null>(null);
   const { notBackedUpSegmentIds, removedFromBackupCount } = summary;

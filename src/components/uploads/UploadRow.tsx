@@ -25,7 +25,8 @@ export function UploadRow({ item, onPress }: UploadRowProps) {
   const { t } = useTranslation();
   const { formatBytes, formatDay, formatTime } = useFormatters();
   const countdown = useCountdown(item.state === 'queued' ? item.nextRetryAtMs : null);
-  const { state, attempts, lastError, sizeBytes, uploadedBytes } = item;
+  const { state, attempts, lastError, sizeBytes, uploadedBytes, startedAtMs, utcOffsetMinutes } =
+    item;
 
   function getDetails(): (string | null)[] {
     if (state === 'uploaded') return [t('uploads.item.matches')];
@@ -52,13 +53,15 @@ export function UploadRow({ item, onPress }: UploadRowProps) {
       <View style={styles.body}>
         <View style={styles.line}>
           <Text variant="label" isBold>
-            {formatTime(item.startedAtMs)}
+            {formatTime(startedAtMs, utcOffsetMinutes)}
           </Text>
           <Chip {...STATE_APPEARANCE[state]} label={t(`uploads.item.${state}`)} />
         </View>
         <View style={styles.line}>
           <Text variant="caption" color="secondaryText" style={styles.details}>
-            {[formatDay(item.startedAtMs), ...getDetails()].filter(Boolean).join(' · ')}
+            {[formatDay(startedAtMs, utcOffsetMinutes), ...getDetails()]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           {state !== 'uploaded' && <ProtectionChip reason={item.protectReason} />}
         </View>
