@@ -6,6 +6,7 @@ import {
   settleWork,
   switchNetwork,
 } from '../../../dev/fakes/backupFixtures';
+import { recordTrip } from '../../../dev/fakes/recordTrip';
 
 const launchOffline = (segmentCount, options?) =>
   launchWithTrip(segmentCount, { networkType: 'none', ...options });
@@ -14,7 +15,7 @@ const listStartedIds = (api) => api.listCalls('createUpload').map(({ args }) => 
 
 describe('the upload queue', () => {
   it("lists a segment with its trip's UTC offset", async () => {
-    const { app } = await launchWithTrip(1, { networkType: 'none' });
+    const { app } = await launchOffline(1);
 
     app.platform.clock.utcOffsetMinutes = 540;
     await recordTrip(app, 10_000);
