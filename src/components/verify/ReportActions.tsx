@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { VerifyTarget } from '../../hooks/useVerification';
 import type { VerificationReport } from '../../services/verification/types';
+import { planRestore } from '../../utils/restorePlan';
 import { RestoreDialog } from '../clips/RestoreDialog';
 import { Button } from '../ui';
 
@@ -18,21 +19,11 @@ export function ReportActions({ report, exportTarget, onRestored }: ReportAction
   const { t } = useTranslation();
   const router = useRouter();
   const [isRestoring, setIsRestoring] = useState(false);
-  const backedUpResults = report.segments.filter(
-    ({ segment }) => segment.uploadState === 'uploaded',
-  );
-  // The backup holds videos, so it cannot repair a changed link or receipt.
-  const damagedResults = backedUpResults.filter(
-    ({ reason }) => reason === 'file_mismatch' || reason === 'file_absent',
-  );
-  const isRepair = damagedResults.length > 0;
-  const restorableResults = isRepair
-    ? damagedResults
-    : backedUpResults.filter(({ status }) => status === 'pruned');
+  const { isRepair, segments } = planRestore(report);
 
   return (
     <>
-      {restorableResults.length > 0 && (
+      {segments.length > 0 && (
         <Button
           icon="cloud-download-outline"
           variant={isRepair ? 'primary' : 'secondary'}
@@ -49,7 +40,7 @@ export function ReportActions({ report, exportTarget, onRestored }: ReportAction
       )}
       {isRestoring && (
         <RestoreDialog
-          segments={restorableResults.map(({ segment }) => segment)}
+          segments={segments}
           onClose={() => setIsRestoring(false)}
           onRestored={onRestored}
         />
