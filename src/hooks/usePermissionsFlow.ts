@@ -19,7 +19,7 @@ const DEFAULT_DAILY_MINUTES = 90;
 export type FlowStep = PermissionName | 'battery' | 'dailyDriving' | 'mobileData';
 export type PermissionsFlow = ReturnType<typeof usePermissionsFlow>;
 
-export function isPermissionStep(step: FlowStep): step is PermissionName {
+function isPermissionStep(step: FlowStep): step is PermissionName {
   return PERMISSION_STEPS.some((name) => name === step);
 }
 
