@@ -103,6 +103,15 @@ func TestLogHasRequestIDAndNoSecret(t *testing.T) {
 	}
 }
 
+func TestLogOmitsRequestIDOfClient(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+
+	server.withHeader("X-Request-Id", "client-supplied").send("GET /healthz", nil).requireStatus(200)
+
+	assert.NotContains(t, server.stopAndReadLog(), "client-supplied")
+}
+
 func TestCORSAllowsOnlyConfiguredOrigins(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t, environment{"CORS_ORIGINS": "https://preview.example"})

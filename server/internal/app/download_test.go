@@ -35,6 +35,15 @@ func TestRangePastEndIsRefused(t *testing.T) {
 	assert.Equal(t, new("Range"), refusal.Field)
 }
 
+func TestSeveralRangesGetWholeVideo(t *testing.T) {
+	t.Parallel()
+	driver := newDeployment(t).signUp(driverEmail)
+	video := apiclient.NewVideo(smallVideoBytes)
+	driver.uploadVideo(video)
+
+	driver.withHeader("Range", "bytes=0-1,5-6").requireStoredVideo(video)
+}
+
 func TestUnfinishedUploadCannotBeDownloaded(t *testing.T) {
 	t.Parallel()
 	driver := newDeployment(t).signUp(driverEmail)

@@ -80,6 +80,7 @@ func TestInvalidRequestNamesField(t *testing.T) {
 		"unknown protect reason": {metadataRoute, withField(metadata, "protectReason", "other"), "protectReason"},
 		"latitude out of range":  {metadataRoute, withField(metadata, "gpsSamples", []api.GpsSample{{T: trip.links[0].StartedAt, Lat: 91}}), "gpsSamples.0.lat"},
 		"malformed cursor":       {"GET /segments?cursor=%00", nil, "cursor"},
+		"repeated parameter":     {"GET /segments?limit=1&limit=2", nil, "limit"},
 		"oversized page":         {"GET /segments?limit=201", nil, "limit"},
 		"negative age":           {"POST /segments/delete-unprotected", object{"olderThanDays": -1}, "olderThanDays"},
 		"unlisted expiry":        {"POST /shares", withField(share, "expiresInDays", 8), "expiresInDays"},
@@ -95,6 +96,13 @@ func TestInvalidRequestNamesField(t *testing.T) {
 func TestMalformedJSONIsRefused(t *testing.T) {
 	t.Parallel()
 	newDeployment(t).sendRawJSON("POST /auth/login", `{"email":`).requireInvalidField("body")
+}
+
+func TestTextAfterJSONValueIsRefused(t *testing.T) {
+	t.Parallel()
+	driver := newDeployment(t).signUp(driverEmail)
+
+	driver.sendRawJSON("POST /segments/delete-unprotected", `{"olderThanDays":3}0}`).requireInvalidField("body")
 }
 
 func TestFieldInAnotherCaseCannotReplaceValidatedOne(t *testing.T) {

@@ -54,7 +54,7 @@ func NewRouter(services Services, settings config.Server, logger *slog.Logger) (
 	router.Logger = logger
 	router.HTTPErrorHandler = writeProblem
 	router.IPExtractor = newIPExtractor(settings.TrustedProxies)
-	router.Use(middleware.RequestID(), newRequestLogger(logger), middleware.Recover(), setSecurityHeaders)
+	router.Use(assignRequestID, newRequestLogger(logger), middleware.Recover(), setSecurityHeaders)
 	if len(settings.CORSOrigins) > 0 {
 		cors, err := newCORSMiddleware(settings.CORSOrigins)
 		if err != nil {
@@ -100,37 +100,4 @@ func newCORSMiddleware(origins []string) (echo.MiddlewareFunc, error) {
 		ExposeHeaders: []string{"Retry-After", "Content-Range", "ETag", echo.HeaderXRequestID},
 		MaxAge:        corsMaxAgeSeconds,
 	}.ToMiddleware()
-}
-
-// The log has the route's pattern, never a URL, a header or a body, which can hold secrets.
-func newRequestLogger(logger *slog.Logger) echo.MiddlewareFunc {
-	return middleware.RequestLoggerWithConfig(middleware.RequestLoggerConfig{
-		HandleError:  true,
-		LogRequestID: true,
-		LogMethod:    true,
-		LogRoutePath: true,
-		LogStatus:    true,
-		LogLatency:   true,
-		LogValuesFunc: func(c *echo.Context, values middleware.RequestLoggerValues) error {
-			level := slog.LevelInfo
-			attributes := []slog.Attr{
-				slog.String("request_id", values.RequestID),
-				slog.String("method", values.Method),
-				slog.String("route", values.RoutePath),
-				slog.Int("status", values.Status),
-				slog.Int64("duration_ms", values.Latency.Milliseconds()),
-			}
-			if values.Error != nil {
-				status, refusal := classifyError(values.Error)
-				attributes = append(attributes, slog.String("code", string(refusal.Code)))
-				// The detail of a 4xx can quote the request.
-				if status >= http.StatusInternalServerError {
-					level = slog.LevelError
-					attributes = append(attributes, slog.String("error", values.Error.Error()))
-				}
-			}
-			logger.LogAttrs(c.Request().Context(), level, "request", attributes...)
-			return nil
-		},
-	})
 }

@@ -1,10 +1,11 @@
 package httpapi
 
 import (
+	"bytes"
+	"encoding/json"
 	"errors"
 	"io"
 	"mime"
-	"net"
 	"net/http"
 	"slices"
 	"strings"
@@ -16,7 +17,6 @@ import (
 	"roadseal/server/api"
 	"roadseal/server/internal/problem"
 	"roadseal/server/internal/timestamp"
-	"roadseal/server/internal/upload"
 )
 
 const maxJSONBytes = 1 << 20
@@ -48,6 +48,9 @@ func newValidator(path *openapi3.PathItem, operation *openapi3.Operation) echo.M
 				input.PathParams[pathValue.Name] = pathValue.Value
 			}
 			for _, parameter := range parameters {
+				if parameter.Value.In == openapi3.ParameterInQuery && len(c.QueryParams()[parameter.Value.Name]) > 1 {
+					return problem.NewInvalidField(parameter.Value.Name, "expected at most one value")
+				}
 				if err := openapi3filter.ValidateParameter(c.Request().Context(), input, parameter.Value); err != nil {
 					return toFieldError(parameter.Value.Name, err)
 				}
@@ -74,15 +77,19 @@ func validateJSONBody(c *echo.Context, input *openapi3filter.RequestValidationIn
 		}
 		request.Header.Set(echo.HeaderContentType, mediaType)
 	}
-	request.Body = http.MaxBytesReader(c.Response(), request.Body, maxJSONBytes)
-	err := openapi3filter.ValidateRequestBody(request.Context(), input, body)
+	content, err := io.ReadAll(http.MaxBytesReader(c.Response(), request.Body, maxJSONBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return errJSONTooLarge
 	}
-	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError {
+	if err != nil {
 		return problem.NewBodyReadError(err)
 	}
-	if err != nil {
+	// The validator's decoder stops after the first value and ignores what follows.
+	if !json.Valid(content) {
+		return problem.NewInvalidField("body", "expected exactly one JSON value")
+	}
+	request.Body = io.NopCloser(bytes.NewReader(content))
+	if err := openapi3filter.ValidateRequestBody(request.Context(), input, body); err != nil {
 		return toFieldError("body", err)
 	}
 	return nil
@@ -97,25 +104,4 @@ func toFieldError(field string, err error) error {
 		field = strings.Join(pointer, ".")
 	}
 	return problem.NewInvalidField(field, "%s", schemaError.Reason)
-}
-
-// drainBody reads the rest of a body that was refused or not needed, before the response is sent.
-// A client that is still sending would otherwise see a reset connection instead of the response.
-func drainBody(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c *echo.Context) error {
-		request := c.Request()
-		if request.ContentLength == 0 || request.ContentLength > upload.BlockSizeBytes || request.Header.Get("Expect") != "" {
-			return next(c)
-		}
-		response, err := echo.UnwrapResponse(c.Response())
-		if err != nil {
-			return err
-		}
-		body := request.Body
-		response.Before(func() {
-			// The response is the same whether or not the rest arrives.
-			_, _ = io.CopyN(io.Discard, body, upload.BlockSizeBytes)
-		})
-		return next(c)
-	}
 }

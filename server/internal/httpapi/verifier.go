@@ -10,8 +10,6 @@ import (
 // VerifierPath is where the reviewer's page is served.
 const VerifierPath = "/verify"
 
-const apiContentSecurityPolicy = "default-src 'none'; frame-ancestors 'none'; sandbox"
-
 var verifierContentSecurityPolicy = strings.Join([]string{
 	"default-src 'none'",
 	"script-src 'self'",
@@ -24,20 +22,6 @@ var verifierContentSecurityPolicy = strings.Join([]string{
 	"form-action 'none'",
 	"frame-ancestors 'none'",
 }, "; ")
-
-// setSecurityHeaders keeps every response out of caches, search indexes and referrers, and stops a
-// browser from running an uploaded file as a page.
-func setSecurityHeaders(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c *echo.Context) error {
-		header := c.Response().Header()
-		header.Set(echo.HeaderCacheControl, "no-store")
-		header.Set(echo.HeaderContentSecurityPolicy, apiContentSecurityPolicy)
-		header.Set(echo.HeaderReferrerPolicy, "no-referrer")
-		header.Set(echo.HeaderXContentTypeOptions, "nosniff")
-		header.Set("X-Robots-Tag", "noindex, nofollow")
-		return next(c)
-	}
-}
 
 func setVerifierHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c *echo.Context) error {
