@@ -4,8 +4,11 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"roadseal/server/internal/account"
 	"roadseal/server/internal/apiclient"
+	"roadseal/server/internal/chain"
 )
 
 func TestAccountDeletionRemovesBlobsAndRecords(t *testing.T) {
@@ -61,6 +64,23 @@ func TestUploadRacingAccountDeletionLeavesNoBlob(t *testing.T) {
 		finishWrite().requireProblem(404, "not_found")
 		assert.Empty(t, server.listBlobKeys())
 	}
+}
+
+// The service is called directly, as by a request that was authenticated before the deletion started.
+func TestLinksRacingAccountDeletionAreUnauthorized(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+	userID := server.signUp(driverEmail).getAccount().ID
+	signer, err := chain.LoadKeyFile(server.environment["RECEIPT_KEY_FILE"])
+	require.NoError(t, err)
+	chains, err := chain.NewService(t.Context(), server.db, signer)
+	require.NoError(t, err)
+	trip := recordTrip(t, tripStart, 1)
+	server.executeSQL("UPDATE users SET deletion_started_at = now()")
+
+	_, err = chains.AppendLinks(t.Context(), userID, trip.ChainID, trip.links)
+
+	require.ErrorIs(t, err, account.ErrUnauthorized)
 }
 
 // interruptAccountDeletion returns a driver whose deletion has started and whose blobs remain.

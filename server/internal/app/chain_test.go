@@ -116,6 +116,27 @@ func TestLinkThatContradictsChainIsFork(t *testing.T) {
 	assert.Len(t, driver.listSegments(), 1)
 }
 
+func TestChainOfOtherUserCannotBeExtended(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+	trip := recordTrip(t, tripStart, 2)
+	server.signUp(driverEmail).appendLinks(trip, trip.links[0]).requireStatus(200)
+
+	server.signUp(otherEmail).appendLinks(trip, trip.links[1]).requireProblem(404, "not_found")
+
+	assert.Equal(t, 1, server.countRows("links"))
+}
+
+func TestLinkThatSkipsSequenceAfterHeadIsGap(t *testing.T) {
+	t.Parallel()
+	driver := newDeployment(t).signUp(driverEmail)
+	trip := recordTrip(t, tripStart, 2)
+	driver.appendLinks(trip, trip.links[0]).requireStatus(200)
+	trip.links[1].Sequence = 2
+
+	driver.appendLinks(trip, trip.links[1]).requireProblem(409, "chain_gap")
+}
+
 func TestChainMustStartFromZeros(t *testing.T) {
 	t.Parallel()
 	driver := newDeployment(t).signUp(driverEmail)

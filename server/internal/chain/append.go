@@ -2,20 +2,13 @@ package chain
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
 
 	"roadseal/server/api"
 	"roadseal/server/internal/problem"
-)
-
-const (
-	maxLinksPerDay = 50_000
-	day            = 24 * time.Hour
 )
 
 // AppendLinks stores the links that are new, all or none, and returns a receipt for every link.
@@ -25,22 +18,22 @@ func (s *Service) AppendLinks(ctx context.Context, userID, chainID string, links
 		return nil, err
 	}
 	db := s.db.WithContext(ctx)
+	// Links normally continue the chain, which takes one statement. Otherwise the head tells what to
+	// insert or why to refuse, and is read again for as long as other requests move it.
+	receipts, err := s.insertLinks(db, userID, chainID, links)
 	lastNextSequence := -1
-	for {
-		head, err := findHead(db, chainID)
-		if err != nil {
-			return nil, err
+	for errors.Is(err, errNotInserted) || errors.Is(err, gorm.ErrDuplicatedKey) {
+		head, headErr := findHead(db, chainID)
+		if headErr != nil {
+			return nil, headErr
 		}
-		// The insert failed although no other request extended the chain, so an id is the duplicate.
 		if head.getNextSequence() == lastNextSequence {
-			return nil, problem.NewForField(api.ProblemCodeChainFork, "links", "a link's id is already stored at another position")
+			return nil, explainRefusedInsert(db, userID, err)
 		}
 		lastNextSequence = head.getNextSequence()
-		receipts, err := s.appendAfter(db, head, userID, chainID, links)
-		if !errors.Is(err, gorm.ErrDuplicatedKey) {
-			return receipts, err
-		}
+		receipts, err = s.appendAfter(db, head, userID, chainID, links)
 	}
+	return receipts, err
 }
 
 func validateBatch(links []api.Link) error {
@@ -92,7 +85,7 @@ func findHead(db *gorm.DB, chainID string) (chainHead, error) {
 	return heads[0], nil
 }
 
-// appendAfter takes no lock: the primary key rejects the insert when head is no longer current.
+// appendAfter takes no lock: insertLinks refuses the links when head is no longer current.
 func (s *Service) appendAfter(db *gorm.DB, head chainHead, userID, chainID string, links []api.Link) ([]api.LinkReceipt, error) {
 	isEmpty := head.getNextSequence() == 0
 	if !isEmpty && head.UserID != userID {
@@ -122,10 +115,9 @@ func findReceipts(db *gorm.DB, chainID string, links []api.Link) ([]api.LinkRece
 	if len(links) == 0 {
 		return nil, nil
 	}
-	var storedLinks []Link
-	err := db.Order("sequence").Limit(len(links)).Find(&storedLinks, "chain_id = ? AND sequence >= ?", chainID, links[0].Sequence).Error
+	storedLinks, err := FindLinks(db, chainID, links[0].Sequence, len(links))
 	if err != nil {
-		return nil, fmt.Errorf("find links of chain %s: %w", chainID, err)
+		return nil, err
 	}
 	receipts := make([]api.LinkReceipt, len(storedLinks))
 	for i, stored := range storedLinks {
@@ -139,52 +131,4 @@ func findReceipts(db *gorm.DB, chainID string, links []api.Link) ([]api.LinkRece
 
 func toLinkReceipt(link Link) api.LinkReceipt {
 	return api.LinkReceipt{Sequence: link.Sequence, KeyID: link.KeyID, ReceivedAt: link.ReceivedAt, Signature: link.Signature}
-}
-
-// One statement, so one round trip and atomic. It inserts nothing when the user has reached the
-// daily limit or is being deleted.
-const insertLinksSQL = `
-WITH counted_user AS (
-	UPDATE users SET
-		link_count = CASE WHEN link_count_date = @date THEN link_count ELSE 0 END + @count,
-		link_count_date = @date
-	WHERE id = @user AND deletion_started_at IS NULL
-		AND CASE WHEN link_count_date = @date THEN link_count ELSE 0 END + @count <= @limit
-	RETURNING id
-)
-INSERT INTO links (user_id, chain_id, sequence, id, trip_id, index, started_at, duration_ms, sha256,
-	gps_digest, prev_link_hash, link_hash, key_id, received_at, signature)
-SELECT counted_user.id, link.*
-FROM counted_user, json_to_recordset(@links) AS link("ChainID" uuid, sequence integer, id uuid,
-	"tripId" uuid, index integer, "startedAt" text, "durationMs" integer, sha256 text, "gpsDigest" text,
-	"prevLinkHash" text, "linkHash" text, "keyId" text, "receivedAt" text, signature text)`
-
-func (s *Service) insertLinks(db *gorm.DB, userID, chainID string, links []api.Link) ([]api.LinkReceipt, error) {
-	receivedAt := time.Now().UTC()
-	rows := make([]Link, len(links))
-	receipts := make([]api.LinkReceipt, len(links))
-	for i, link := range links {
-		receipt, err := s.signer.SignReceipt(chainID, link, receivedAt)
-		if err != nil {
-			return nil, err
-		}
-		rows[i] = Link{Link: link, Receipt: receipt, ChainID: chainID}
-		receipts[i] = toLinkReceipt(rows[i])
-	}
-	encodedRows, err := json.Marshal(rows)
-	if err != nil {
-		return nil, fmt.Errorf("encode links: %w", err)
-	}
-	result := db.Exec(insertLinksSQL, map[string]any{
-		"user": userID, "date": receivedAt.Format(time.DateOnly), "count": len(links), "limit": maxLinksPerDay, "links": string(encodedRows),
-	})
-	if result.Error != nil {
-		return nil, fmt.Errorf("insert links of chain %s: %w", chainID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		refusal := problem.New(api.ProblemCodeRateLimited, "more than %d new links in one UTC day", maxLinksPerDay)
-		refusal.RetryAfter = receivedAt.Truncate(day).Add(day).Sub(receivedAt)
-		return nil, refusal
-	}
-	return receipts, nil
 }

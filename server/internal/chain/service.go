@@ -41,3 +41,12 @@ func (s *Service) ListKeys(ctx context.Context) ([]api.ReceiptKey, error) {
 	}
 	return keys, nil
 }
+
+// FindLinks returns at most linkCount links of the chain, in order from firstSequence.
+func FindLinks(db *gorm.DB, chainID string, firstSequence, linkCount int) ([]Link, error) {
+	var links []Link
+	if err := db.Order("sequence").Limit(linkCount).Find(&links, "chain_id = ? AND sequence >= ?", chainID, firstSequence).Error; err != nil {
+		return nil, fmt.Errorf("find links of chain %s: %w", chainID, err)
+	}
+	return links, nil
+}

@@ -65,7 +65,7 @@ func findRequestedLinks(tx *gorm.DB, userID string, request api.ShareRequest) ([
 	}
 	segmentCount := request.LastIndex - request.FirstIndex + 1
 	if len(links) > 0 {
-		if links, err = findLinks(tx, links[0].ChainID, links[0].Sequence, segmentCount); err != nil {
+		if links, err = chain.FindLinks(tx, links[0].ChainID, links[0].Sequence, segmentCount); err != nil {
 			return nil, err
 		}
 	}
@@ -73,14 +73,6 @@ func findRequestedLinks(tx *gorm.DB, userID string, request api.ShareRequest) ([
 		if index := request.FirstIndex + i; i >= len(links) || links[i].TripID != request.TripID || links[i].Index != index {
 			return nil, problem.New(api.ProblemCodeShareLinksMissing, "index %d of trip %s has no link", index, request.TripID)
 		}
-	}
-	return links, nil
-}
-
-func findLinks(db *gorm.DB, chainID string, firstSequence, linkCount int) ([]chain.Link, error) {
-	var links []chain.Link
-	if err := db.Order("sequence").Limit(linkCount).Find(&links, "chain_id = ? AND sequence >= ?", chainID, firstSequence).Error; err != nil {
-		return nil, fmt.Errorf("find links of chain %s: %w", chainID, err)
 	}
 	return links, nil
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"roadseal/server/api"
+	"roadseal/server/internal/chain"
 	"roadseal/server/internal/problem"
 	"roadseal/server/internal/segment"
 	"roadseal/server/internal/timestamp"
@@ -39,7 +40,7 @@ func (s *Service) Authenticate(ctx context.Context, shareToken string) (Share, e
 // a concurrent account deletion has removed them.
 func (s *Service) loadSegments(ctx context.Context, share Share, firstIndex, lastIndex int) ([]segment.Segment, error) {
 	db := s.db.WithContext(ctx)
-	links, err := findLinks(db, share.ChainID, share.FirstSequence+firstIndex-share.FirstIndex, lastIndex-firstIndex+1)
+	links, err := chain.FindLinks(db, share.ChainID, share.FirstSequence+firstIndex-share.FirstIndex, lastIndex-firstIndex+1)
 	if err != nil {
 		return nil, err
 	}
