@@ -94,7 +94,9 @@ CREATE TABLE uploads (
     updated_at   timestamptz NOT NULL,
     UNIQUE (user_id, segment_id)
 );
-CREATE INDEX ON uploads (state) WHERE state <> 'completed';
+-- Completed and deleted rows accumulate, so the indexes of deletion and cleanup leave them out.
+CREATE INDEX ON uploads (user_id) WHERE state = 'uploading';
+CREATE INDEX ON uploads (id) WHERE state = 'deleted' AND block_keys <> '[]';
 
 CREATE TABLE tombstones (
     user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,

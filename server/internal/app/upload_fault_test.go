@@ -120,6 +120,34 @@ func TestConnectionCutMidBlockStoresNothing(t *testing.T) {
 	driver.requireStoredVideo(video)
 }
 
+func TestBlockRacingRemovalOfAbandonedUploadLeavesNoBlob(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+	driver := server.signUp(driverEmail)
+	video, uploadID := driver.uploadFirstOfTwoBlocks()
+	server.executeSQL("UPDATE uploads SET updated_at = now() - interval '31 days'")
+	finishWrite := server.startPausedWrite(afterWrite, driver, uploadID, 1, video.Blocks()[1])
+
+	server.cleanUp()
+
+	finishWrite().requireProblem(404, "not_found")
+	assert.Empty(t, server.listBlobKeys())
+}
+
+func TestSweepKeepsBlockThatIsNotYetRecorded(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+	driver := server.signUp(driverEmail)
+	video, uploadID := driver.uploadFirstOfTwoBlocks()
+	finishWrite := server.startPausedWrite(afterWrite, driver, uploadID, 1, video.Blocks()[1])
+
+	server.cleanUp()
+
+	finishWrite().requireStatus(200)
+	driver.completeUpload(uploadID).requireStatus(200)
+	driver.requireStoredVideo(video)
+}
+
 func TestUploadAlternatesBetweenTwoInstances(t *testing.T) {
 	t.Parallel()
 	server := newDeployment(t)

@@ -14,6 +14,9 @@ import (
 
 const uploadBatchSize = 200
 
+// The predicate of a partial index. A prepared statement can use it only if the values are literals.
+const isBlobRemovalPending = "state = 'deleted' AND block_keys <> '[]'"
+
 // Tombstone records that a segment was deleted from the backup, whether or not it had an upload.
 type Tombstone struct {
 	UserID    string
@@ -62,18 +65,18 @@ func MarkDeleted(tx *gorm.DB, userID string, segmentIDs []string) (freedBytes in
 
 // RemoveDeletedBlobs removes the blobs of the user's deleted uploads.
 func (s *Service) RemoveDeletedBlobs(ctx context.Context, userID string) error {
-	return s.removeBlobs(ctx, Upload{State: StateDeleted, UserID: userID})
+	return s.removeBlobs(ctx, Upload{UserID: userID})
 }
 
 // FinishDeletions removes the blobs that an interrupted deletion left, for all users.
 func (s *Service) FinishDeletions(ctx context.Context) error {
-	return s.removeBlobs(ctx, Upload{State: StateDeleted})
+	return s.removeBlobs(ctx, Upload{})
 }
 
 func (s *Service) removeBlobs(ctx context.Context, filter Upload) error {
 	db := s.db.WithContext(ctx)
 	var uploads []Upload
-	err := db.Where(&filter).Where("block_keys <> '[]'").FindInBatches(&uploads, uploadBatchSize, func(*gorm.DB, int) error {
+	err := db.Where(&filter).Where(isBlobRemovalPending).FindInBatches(&uploads, uploadBatchSize, func(*gorm.DB, int) error {
 		var keys []string
 		for _, upload := range uploads {
 			keys = append(keys, upload.BlockKeys...)
