@@ -135,7 +135,7 @@ func (a commandActions) checkBlobs(ctx context.Context, command *cli.Command) er
 		damagedCount := 0
 		checkedCount, err := upload.CheckBlobs(ctx, db, blobs, func(damage upload.Damage) {
 			damagedCount++
-			fmt.Fprintf(output, "damaged: user %s, segment %s: %v\n", damage.Upload.UserID, damage.Upload.SegmentID, damage.Cause)
+			fmt.Fprintf(output, "damaged: segment %s, blobs %s*: %v\n", damage.Upload.SegmentID, damage.Upload.KeyPrefix(), damage.Cause)
 		})
 		if err != nil {
 			return err

@@ -9,8 +9,11 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"roadseal/server/internal/account"
 	"roadseal/server/internal/chain"
+	"roadseal/server/internal/database"
 	"roadseal/server/internal/database/tempdb"
+	"roadseal/server/internal/upload"
 )
 
 func runCommand(t *testing.T, environment map[string]string, args ...string) (string, error) {
@@ -63,6 +66,25 @@ func TestStorageCommandsNeedMigratedDatabase(t *testing.T) {
 	output, err := runCommand(t, environment, "check-blobs")
 	require.NoError(t, err)
 	assert.Equal(t, "checked 0 videos: none is damaged\n", output)
+}
+
+func TestCheckBlobsNamesBlobsOfDamagedVideo(t *testing.T) {
+	t.Parallel()
+	const userID, uploadID = "11111111-1111-4111-8111-111111111111", "22222222-2222-4222-8222-222222222222"
+	environment := map[string]string{"DATABASE_URL": tempdb.CreateMigrated(t).URL, "BLOB_DIRECTORY": t.TempDir()}
+	db, err := database.Open(t.Context(), environment["DATABASE_URL"])
+	require.NoError(t, err)
+	require.NoError(t, db.Create(&account.User{ID: userID, PasswordHash: new("")}).Error)
+	require.NoError(t, db.Create(&upload.Upload{
+		ID: uploadID, UserID: userID, SegmentID: uploadID, SizeBytes: 1, State: upload.StateCompleted,
+		BlockKeys: []string{"lost"}, HashState: []byte{},
+	}).Error)
+	require.NoError(t, database.Close(db))
+
+	output, err := runCommand(t, environment, "check-blobs")
+
+	require.EqualError(t, err, "1 of 1 videos are damaged")
+	assert.Contains(t, output, "blobs 11111111-1111-4111-8111-111111111111/22222222-2222-4222-8222-222222222222_*")
 }
 
 func TestPublishAnnouncementAcceptsByteOrderMark(t *testing.T) {

@@ -52,9 +52,14 @@ func (u Upload) getBlockSizeBytes(blockIndex int) int64 {
 	return min(BlockSizeBytes, u.SizeBytes-int64(blockIndex)*BlockSizeBytes)
 }
 
+// KeyPrefix returns the start of the key of each of the upload's blocks.
+func (u Upload) KeyPrefix() string {
+	return u.UserID + "/" + u.ID + "_"
+}
+
 // The random suffix gives each of two racing requests its own blob.
 func (u Upload) generateBlockKey(blockIndex int) string {
-	return fmt.Sprintf("%s/%s_%02d_%s", u.UserID, u.ID, blockIndex, strings.ToLower(rand.Text()))
+	return fmt.Sprintf("%s%02d_%s", u.KeyPrefix(), blockIndex, strings.ToLower(rand.Text()))
 }
 
 // parseBlockKey returns false for a key that generateBlockKey did not produce.
