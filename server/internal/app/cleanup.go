@@ -11,7 +11,7 @@ import (
 
 const cleanupInterval = time.Hour
 
-// The sweep lists the whole blob store, so the instances take one turn a day between them.
+// The sweep lists the whole blob store, so only one instance runs it, once a day.
 var sweepRule = ratelimit.Rule{Name: "blob sweeps", Limit: 1, Window: 24 * time.Hour}
 
 // RunCleanupJob calls CleanUp now and then every hour, until ctx ends.

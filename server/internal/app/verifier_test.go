@@ -1,6 +1,7 @@
 package app_test
 
 import (
+	"log/slog"
 	"os"
 	"path/filepath"
 	"testing"
@@ -8,6 +9,9 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"roadseal/server/internal/app"
+	"roadseal/server/internal/config"
 )
 
 func newVerifierDeployment(t *testing.T) *deployment {
@@ -46,4 +50,16 @@ func TestVerifierServesNothingOutsideItsDirectory(t *testing.T) {
 	for _, path := range []string{"/verify/../private.txt", "/verify/%2e%2e/private.txt", "/verify/..%2fprivate.txt", "/verify/assets/"} {
 		server.send("GET "+path, nil).requireProblem(404, "not_found")
 	}
+}
+
+func TestAbsentVerifierDirectoryIsRefusedAtStart(t *testing.T) {
+	t.Parallel()
+	server := newDeployment(t)
+	server.environment["VERIFIER_DIRECTORY"] = filepath.Join(t.TempDir(), "absent")
+	settings, err := config.LoadServer(server.environment)
+	require.NoError(t, err)
+
+	_, err = app.New(t.Context(), settings, server.db, server.blobs, slog.New(slog.DiscardHandler))
+
+	require.ErrorContains(t, err, "VERIFIER_DIRECTORY")
 }

@@ -75,7 +75,9 @@ func NewRouter(services Services, settings config.Server, logger *slog.Logger) (
 	apiserver.RegisterHandlersWithOptions(router, apiserver.NewStrictHandler(routes, nil),
 		apiserver.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	if settings.VerifierDirectory != "" {
-		registerVerifier(router, settings.VerifierDirectory)
+		if err := registerVerifier(router, settings.VerifierDirectory); err != nil {
+			return nil, fmt.Errorf("VERIFIER_DIRECTORY: %w", err)
+		}
 	}
 	return router, nil
 }

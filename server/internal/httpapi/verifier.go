@@ -33,8 +33,12 @@ func setVerifierHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 }
 
 // registerVerifier reads the files at each request, so a new build needs no restart.
-func registerVerifier(router *echo.Echo, directory string) {
+func registerVerifier(router *echo.Echo, directory string) error {
+	if _, err := os.ReadDir(directory); err != nil {
+		return err
+	}
 	files := os.DirFS(directory)
 	router.FileFS(VerifierPath, "index.html", files, setVerifierHeaders)
 	router.StaticFS(VerifierPath+"/", files, setVerifierHeaders)
+	return nil
 }
