@@ -41,3 +41,15 @@ test('the ZIP downloaded from a link is green', async ({ reviewer, page }) => {
 
   await expect(reviewer.verdict).toHaveAttribute('data-verdict', 'pass');
 });
+
+test('a link shows no export time, since the phone exported nothing', async ({
+  reviewer,
+  page,
+}) => {
+  await reviewer.routeShare(getVector('unchanged'));
+
+  await reviewer.open('TOKEN');
+
+  await expect(page.getByText('Local time', { exact: true })).toBeVisible();
+  await expect(page.getByText('Exported', { exact: true })).toBeHidden();
+});

@@ -51,3 +51,20 @@ test('selecting the route seeks, and the overlay shows that sample', async ({ re
     '2027-01-09 17:41:00 +09:0037.56652, 126.9779727 mph',
   );
 });
+
+test('selecting the reported impact seeks to 5 s before it', async ({ reviewer, page }) => {
+  await reviewer.checkEvidence(await createPlayableEvidence());
+
+  await page.getByRole('button', { name: 'Reported impact, 3.1 g' }).click();
+
+  await expect(page.getByText('2027-01-09 17:41:49 +09:00')).toBeVisible();
+});
+
+test('the clip list marks only the clip of the reported impact', async ({ reviewer, page }) => {
+  await reviewer.checkEvidence(await createPlayableEvidence());
+
+  const markedRows = page.locator('button[data-status]', { hasText: 'Reported impact' });
+
+  await expect(markedRows).toContainText(['17:41:30']);
+  await expect(markedRows).toHaveCount(1);
+});

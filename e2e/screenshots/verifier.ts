@@ -7,6 +7,7 @@ import { getVector } from '../../testdata/vectors';
 import { listSeriousViolations } from '../support/accessibility';
 import { saveContactSheet } from '../support/contactSheet';
 import { expect } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { createPlayableEvidence, test } from '../support/ReviewerPage';
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
@@ -73,14 +74,15 @@ for (const ending of ['revoked', 'expired']) {
   });
 }
 
-scene('verifier green', async ({ phone, page, capture }) => {
+/** Records a drive with an impact and resolves to its share link. */
+async function shareDrive(phone: Phone): Promise<string> {
   await phone.signUp();
   const [{ tripId = '' } = {}] = await phone.recordDrive({
     seconds: 90,
     impacts: [{ atSeconds: 54, peakG: 3.1 }],
   });
   await phone.waitUntilBackedUp();
-  const shareUrl = await page.evaluate(
+  return phone.page.evaluate(
     async (target) => {
       const { exports, shares } = window.simulator.services;
       const range = exports.getChoices(target)?.ranges.trip;
@@ -89,7 +91,10 @@ scene('verifier green', async ({ phone, page, capture }) => {
     },
     { tripId },
   );
-  await page.goto(shareUrl);
+}
+
+scene('verifier green', async ({ phone, page, capture }) => {
+  await page.goto(await shareDrive(phone));
   await page.getByRole('slider').fill('48000');
   await page.getByRole('slider').blur();
   await expect(page.locator('video')).toHaveJSProperty('seeking', false);
@@ -99,6 +104,13 @@ scene('verifier green', async ({ phone, page, capture }) => {
     format: 'A4',
     displayHeaderFooter: true,
   });
+});
+
+scene('verifier portrait', async ({ phone, page, capture }) => {
+  await phone.setControls({ orientation: 'portrait' });
+  await page.goto(await shareDrive(phone));
+  await expect(page.locator('[data-portrait=true]')).toBeVisible();
+  await capture('verifier-portrait');
 });
 
 scene('verifier amber', async ({ reviewer, capture }) => {

@@ -18,10 +18,6 @@
 }
 
 @media screen and (max-width: 959px) {
-  .row {
-    order: 1;
-  }
-
   .buttons,
   .buttons > * {
     flex-grow: 1;

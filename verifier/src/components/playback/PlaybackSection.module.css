@@ -30,12 +30,18 @@
   content: '';
 }
 
+.stage[data-portrait='true']::before {
+  height: min(72svh, 150vw);
+  aspect-ratio: auto;
+}
+
 .player:fullscreen {
   border: 0;
   border-radius: 0;
 }
 
 .player:fullscreen .stage::before {
+  height: auto;
   aspect-ratio: auto;
 }
 

@@ -23,6 +23,7 @@ function getDefaultUnits(): Units {
 export function PlaybackSection({ report }: Props) {
   const playback = usePlayback(report.segments);
   const [units, setUnits] = useState(getDefaultUnits);
+  const [isPortrait, setIsPortrait] = useState(false);
   const playerRef = useRef<HTMLDivElement>(null);
   const { segment, target, timeMs } = playback;
   const isTrusted = segment.status !== 'modified';
@@ -34,8 +35,12 @@ export function PlaybackSection({ report }: Props) {
   return (
     <div className={styles.section}>
       <div ref={playerRef} className={styles.player}>
-        <div className={styles.stage} data-print="hidden">
-          <SegmentVideo key={target.listIndex} playback={playback} />
+        <div className={styles.stage} data-portrait={isPortrait} data-print="hidden">
+          <SegmentVideo
+            key={target.listIndex}
+            playback={playback}
+            onOrientationChange={setIsPortrait}
+          />
           {isTrusted && (
             <Overlay
               timeMs={timeMs}

@@ -47,6 +47,12 @@
   font-size: 0.75rem;
 }
 
+.impact {
+  color: var(--warning);
+  font-size: 0.75rem;
+  font-weight: 700;
+}
+
 .gap {
   padding: 4px 16px;
   border-bottom: var(--border);

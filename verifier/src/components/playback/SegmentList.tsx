@@ -20,6 +20,7 @@ export const SegmentList = memo(function SegmentList({ report, selectedIndex, on
   const listRef = useRef<HTMLOListElement>(null);
   const { segments, manifest, result } = report;
   const gapsByIndex = new Map(result.gaps.map((gap) => [gap.beforeIndex, gap]));
+  const impactTimesMs = manifest.impactEvents.map((event) => Date.parse(event.t));
 
   useEffect(() => {
     // `scrollIntoView` would scroll the page away from the video too.
@@ -35,6 +36,9 @@ export const SegmentList = memo(function SegmentList({ report, selectedIndex, on
       <ol ref={listRef} className={styles.list}>
         {segments.map((segment, listIndex) => {
           const gap = gapsByIndex.get(segment.index);
+          const hasImpact = impactTimesMs.some(
+            (timeMs) => timeMs >= segment.startMs && timeMs < segment.endMs,
+          );
           return (
             <li key={listIndex}>
               {gap && (
@@ -53,6 +57,7 @@ export const SegmentList = memo(function SegmentList({ report, selectedIndex, on
                 <span className={styles.text}>
                   <strong>{formatClockTime(segment.startMs, manifest.utcOffsetMinutes)}</strong>
                   <code>{formatShortHash(segment.sha256)}</code>
+                  {hasImpact && <span className={styles.impact}>{t('route.impact')}</span>}
                 </span>
                 <StatusChip segment={segment} />
               </button>

@@ -8,10 +8,11 @@ import { VideoNotice } from './VideoNotice';
 
 interface Props {
   playback: Playback;
+  onOrientationChange(isPortrait: boolean): void;
 }
 
 /** Plays the current segment, or says why it cannot. Remount it for another segment. */
-export function SegmentVideo({ playback }: Props) {
+export function SegmentVideo({ playback, onOrientationChange }: Props) {
   const { t } = useTranslation();
   const { segment, target, isPlaying, rate, setIsPlaying } = playback;
   const { url, errorMessage } = useVideoSource(segment);
@@ -48,9 +49,10 @@ export function SegmentVideo({ playback }: Props) {
       aria-label={t('clips.number', { number: segment.index + 1 })}
       onClick={() => setIsPlaying(!isPlaying)}
       // A browser that lacks the video codec may play the sound alone, without an error.
-      onLoadedMetadata={(event) =>
-        setDecodeState(event.currentTarget.videoWidth > 0 ? 'ready' : 'failed')
-      }
+      onLoadedMetadata={({ currentTarget: { videoWidth, videoHeight } }) => {
+        setDecodeState(videoWidth > 0 ? 'ready' : 'failed');
+        onOrientationChange(videoHeight > videoWidth);
+      }}
       onError={() => setDecodeState('failed')}
       onTimeUpdate={(event) => playback.setPositionMs(event.currentTarget.currentTime * 1000)}
       onEnded={() => isPlaying && playback.advanceSegment()}

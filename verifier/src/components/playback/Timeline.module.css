@@ -8,15 +8,20 @@
 .captions {
   display: flex;
   flex-wrap: wrap;
+  align-items: center;
   justify-content: space-between;
-  gap: 0 16px;
+  gap: 4px 16px;
   color: var(--secondary-text);
   font-size: 0.75rem;
 }
 
 .impactLegend {
-  padding-left: 8px;
-  border-left: 2px dashed;
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  padding: 6px 12px;
+  border-radius: var(--radius-full);
+  background: var(--warning-tint);
   color: var(--warning);
   font-weight: 700;
 }

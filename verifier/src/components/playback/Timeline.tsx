@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IoPlayForward } from 'react-icons/io5';
 
 import {
   buildSpeedGraph,
@@ -16,6 +17,8 @@ import { getTimelineOffset, TimelineMarks } from './TimelineMarks';
 
 const GRAPH_SIZE = { width: 1000, height: 100 };
 const SEEK_STEP_MS = 500;
+/** A jump to an impact lands this long before it, to show how it came about. */
+const IMPACT_LEAD_MS = 5000;
 
 interface Props {
   report: Report;
@@ -35,7 +38,7 @@ export function Timeline({ report, timeMs, units, onSeek }: Props) {
     [samples, range],
   );
   const speed = `${formatSpeed(graph.maxSpeedMps, units)} ${SPEED_UNIT_SYMBOLS[units]}`;
-  const peakG = impactEvents.reduce((peak, event) => Math.max(peak, event.peakG), 0);
+  const [strongestImpact] = [...impactEvents].sort((left, right) => right.peakG - left.peakG);
 
   return (
     <div className={styles.timeline}>
@@ -43,10 +46,18 @@ export function Timeline({ report, timeMs, units, onSeek }: Props) {
         <span>
           {graph.maxSpeedMps === null ? t('timeline.noSpeed') : t('timeline.topSpeed', { speed })}
         </span>
-        {impactEvents.length > 0 && (
-          <span className={styles.impactLegend}>
-            {t('timeline.impact', { count: impactEvents.length, peak: formatNumber(peakG) })}
-          </span>
+        {strongestImpact && (
+          <button
+            type="button"
+            className={styles.impactLegend}
+            onClick={() => onSeek(Date.parse(strongestImpact.t) - IMPACT_LEAD_MS)}
+          >
+            {t('timeline.impact', {
+              count: impactEvents.length,
+              peak: formatNumber(strongestImpact.peakG),
+            })}
+            <IoPlayForward aria-hidden data-print="hidden" />
+          </button>
         )}
       </div>
       <div className={styles.track}>

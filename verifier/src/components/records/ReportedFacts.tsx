@@ -26,6 +26,8 @@ export function ReportedFacts({ report }: Props) {
       })}
     </p>
   ));
+  // The server writes a link's manifest on each request, so its time says nothing about the phone.
+  const exportTime = report.shareExpiresAt ? null : formatUtcTime(Date.parse(exportedAt));
   return (
     <Card title={t('reported.title')}>
       <FactList
@@ -34,7 +36,7 @@ export function ReportedFacts({ report }: Props) {
           [t('reported.localTime'), formatRange(report.range, utcOffsetMinutes)],
           [t('reported.camera'), listDistinct(describeCamera)],
           [t('reported.audio'), listDistinct(describeAudio)],
-          [t('reported.exported'), formatUtcTime(Date.parse(exportedAt))],
+          [t('reported.exported'), exportTime],
         ]}
       />
     </Card>
