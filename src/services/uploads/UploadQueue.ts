@@ -25,6 +25,8 @@ export class UploadQueue {
   /** Uploaded since the queue was last empty. */
   private finishedBytes = 0;
   private releaseWakeLock: Unsubscribe | null = null;
+  /** Unsealed segments that are forced as soon as they are sealed. */
+  private forcedOnSeal: { tripId: string; index: number }[] = [];
 
   constructor(
     private readonly context: SessionContext,
@@ -79,6 +81,10 @@ export class UploadQueue {
     return this.records.listUploaded(limit).map((segment) => this.createItem(segment));
   }
 
+  listUnfinishedItems(segmentIds: readonly string[]): UploadItem[] {
+    return this.records.listUnfinished(segmentIds).map((segment) => this.createItem(segment));
+  }
+
   getRemainingBytes(segmentIds: readonly string[]): number {
     return this.records
       .listUnfinished(segmentIds)
@@ -87,12 +93,17 @@ export class UploadQueue {
 
   /** Pausing also withdraws every earlier Upload now. */
   async pauseAll(): Promise<void> {
-    const forcedIds = this.tasks.listSegmentIds().filter((id) => this.tasks.getTask(id).isForced);
+    this.forcedOnSeal = [];
     this.allowScreenSleep();
-    await Promise.all([
-      ...forcedIds.map((id) => this.tasks.updateTask(id, { isForced: false })),
-      this.setPaused(true),
-    ]);
+    await Promise.all([this.withdrawUploadNow(this.tasks.listSegmentIds()), this.setPaused(true)]);
+  }
+
+  async withdrawUploadNow(segmentIds: readonly string[]): Promise<void> {
+    const writes = segmentIds
+      .filter((id) => this.tasks.getTask(id).isForced)
+      .map((id) => this.tasks.updateTask(id, { isForced: false }));
+    this.requestUpdate();
+    await Promise.all(writes);
   }
 
   async setPaused(isPaused: boolean): Promise<void> {
@@ -127,6 +138,15 @@ export class UploadQueue {
     );
   }
 
+  forceOnSeal(tripId: string, indexes: readonly number[]): void {
+    this.forcedOnSeal.push(...indexes.map((index) => ({ tripId, index })));
+    this.requestUpdate();
+  }
+
+  isForcedOnSeal(tripId: string, index: number): boolean {
+    return this.forcedOnSeal.some((entry) => entry.tripId === tripId && entry.index === index);
+  }
+
   async startBackUpNow(): Promise<void> {
     this.releaseWakeLock ??= this.context.platform.wakeLock.acquireLock();
     await Promise.all([this.retryFailed(), this.setPaused(false)]);
@@ -139,6 +159,7 @@ export class UploadQueue {
 
   updateQueue(): void {
     if (!this.isLoaded || this.context.session.isClosed) return;
+    this.forceSealedSegments();
     const { status, nextRetryAtMs } = this.scheduler.updateTransfers();
     const { pendingBytes, ...counts } = this.records.getTotals();
     if (counts.pendingCount === 0) {
@@ -161,6 +182,15 @@ export class UploadQueue {
       nextRetryAtMs,
       isPaused: this.scheduler.isPaused,
       isBackingUpNow: this.releaseWakeLock !== null,
+    });
+  }
+
+  private forceSealedSegments(): void {
+    this.forcedOnSeal = this.forcedOnSeal.filter(({ tripId, index }) => {
+      const range = { tripId, firstIndex: index, lastIndex: index };
+      const [segment] = this.context.segments.getSegments(range);
+      if (segment) void this.tasks.updateTask(segment.id, { isForced: true });
+      return !segment;
     });
   }
 

@@ -1,5 +1,6 @@
 import { observable, type ObservableReadable } from '@legendapp/state';
 
+import { throwIfCancelled } from '../api/errors';
 import type { BackupUsage } from '../backup/types';
 import type { BackupDependencies } from '../session/dependencies';
 import type { UploadService, UploadSummary } from './types';
@@ -32,17 +33,21 @@ export function createUploadService(
       return new UploadQueue({ ...dependencies, session }, summary$, backupUsage$);
     });
 
-  function waitUntilIdle(signal: AbortSignal): Promise<void> {
+  const listUnfinishedItems = (segmentIds: readonly string[]) =>
+    findQueue()?.listUnfinishedItems(segmentIds) ?? [];
+
+  /** Checks `isDone` on every change of the queue. An abort resolves too. */
+  function waitUntil(isDone: () => boolean, signal: AbortSignal): Promise<void> {
     findQueue()?.updateQueue();
     return new Promise((resolve) => {
-      const unsubscribe = summary$.onChange(resolveWhenIdle);
-      signal.addEventListener('abort', resolveWhenIdle);
-      resolveWhenIdle();
+      const unsubscribe = summary$.onChange(resolveWhenDone);
+      signal.addEventListener('abort', resolveWhenDone);
+      resolveWhenDone();
 
-      function resolveWhenIdle(): void {
-        if (!signal.aborted && summary$.peek().status === 'uploading') return;
+      function resolveWhenDone(): void {
+        if (!signal.aborted && !isDone()) return;
         unsubscribe();
-        signal.removeEventListener('abort', resolveWhenIdle);
+        signal.removeEventListener('abort', resolveWhenDone);
         resolve();
       }
     });
@@ -52,13 +57,23 @@ export function createUploadService(
     summary$,
     listQueuedItems: (limit) => findQueue()?.listQueuedItems(limit) ?? [],
     listUploadedItems: (limit) => findQueue()?.listUploadedItems(limit) ?? [],
+    listUnfinishedItems,
     getRemainingBytes: (segmentIds) => findQueue()?.getRemainingBytes(segmentIds) ?? 0,
     pauseAll: async () => requireQueue().pauseAll(),
     resumeAll: async () => requireQueue().setPaused(false),
     retryFailed: async () => requireQueue().retryFailed(),
     uploadNow: async (segmentIds) => requireQueue().uploadNow(segmentIds),
+    forceOnSeal: (tripId, indexes) => requireQueue().forceOnSeal(tripId, indexes),
+    isForcedOnSeal: (tripId, index) => findQueue()?.isForcedOnSeal(tripId, index) ?? false,
+    withdrawUploadNow: (segmentIds) => void findQueue()?.withdrawUploadNow(segmentIds),
     startBackUpNow: async () => requireQueue().startBackUpNow(),
     stopBackUpNow: () => findQueue()?.stopBackUpNow(),
-    waitUntilIdle,
+    waitUntilIdle: (signal) => waitUntil(() => summary$.peek().status !== 'uploading', signal),
+    async waitUntilFinished(segmentIds, signal) {
+      const isFinished = () =>
+        listUnfinishedItems(segmentIds).every(({ state }) => state === 'failed');
+      await waitUntil(isFinished, signal);
+      throwIfCancelled(signal);
+    },
   };
 }

@@ -79,6 +79,8 @@ export interface UploadService {
   listQueuedItems(limit: number): UploadItem[];
   /** Newest first. */
   listUploadedItems(limit: number): UploadItem[];
+  /** Those of `segmentIds` that are queued, uploading or failed. */
+  listUnfinishedItems(segmentIds: readonly string[]): UploadItem[];
   /** Persists across launches. */
   pauseAll(): Promise<void>;
   resumeAll(): Promise<void>;
@@ -88,6 +90,13 @@ export interface UploadService {
   getRemainingBytes(segmentIds: readonly string[]): number;
   /** Uploads these segments first, on any network, also while paused. Resolves once queued. */
   uploadNow(segmentIds: readonly string[]): Promise<void>;
+  /** `uploadNow` for segments that are not sealed yet. It lasts until Pause all or a relaunch. */
+  forceOnSeal(tripId: string, indexes: readonly number[]): void;
+  isForcedOnSeal(tripId: string, index: number): boolean;
+  /** Makes these segments obey Wi-Fi only and Pause all again. */
+  withdrawUploadNow(segmentIds: readonly string[]): void;
+  /** Resolves once none of these segments is queued or uploading. An abort rejects `cancelled`. */
+  waitUntilFinished(segmentIds: readonly string[], signal: AbortSignal): Promise<void>;
   /** Resumes, retries, and keeps the screen awake until the queue is empty. Obeys Wi-Fi only. */
   startBackUpNow(): Promise<void>;
   /** Lets the screen sleep again. The queue goes on. */
