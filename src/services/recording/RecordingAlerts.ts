@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 import PQueue from 'p-queue';
 
-import type { AlertContent, Notifier, RecorderNotificationText, RecorderStatus } from '../platform';
+import type { AlertContent, Notifier, RecorderStatus } from '../platform';
 import { reportError } from '../reportError';
 import type { StopReason } from './types';
 
@@ -20,10 +20,6 @@ export class RecordingAlerts {
     private readonly notifier: Notifier,
     private readonly i18n: i18n,
   ) {}
-
-  getServiceNotificationText(): RecorderNotificationText {
-    return this.i18n.t('notifications.recording', { returnObjects: true });
-  }
 
   showProblem(problem: Problem): void {
     this.enqueueCall(() => this.notifier.showAlert(PROBLEM_ALERT_ID, this.getContent(problem)));

@@ -11,6 +11,7 @@ import type { Settings } from '../settings/types';
 import { Timeout } from '../Timeout';
 import type { GpsTracker } from './GpsTracker';
 import type { RecordingAlerts } from './RecordingAlerts';
+import type { RecordingNotification } from './RecordingNotification';
 import type { Sealer } from './Sealer';
 import { TripWriter } from './TripWriter';
 import {
@@ -34,6 +35,7 @@ interface SessionDependencies {
   library: SegmentLibrary;
   sealer: Sealer;
   alerts: RecordingAlerts;
+  notification: RecordingNotification;
   gpsTracker: GpsTracker;
   settings$: Observable<Settings>;
   state$: Observable<RecordingState>;
@@ -64,7 +66,7 @@ export class RecordingSession {
   }
 
   async start(isLocationEnabled: boolean): Promise<void> {
-    const { platform, alerts, state$ } = this.dependencies;
+    const { platform, alerts, notification, state$ } = this.dependencies;
     const earlyEvents: RecorderEvent[] = [];
     this.unsubscribeFromRecorder = platform.recorder.subscribe((event) => {
       if (this.writer) this.receiveEvent(this.writer, event);
@@ -78,7 +80,7 @@ export class RecordingSession {
       segmentDurationMs: SEGMENT_DURATION_MS,
       bitrate: VIDEO_BITRATE,
       minFreeBytes: RECORDER_MIN_FREE_BYTES,
-      notificationText: alerts.getServiceNotificationText(),
+      notificationText: notification.getText(),
     });
     const writer = (this.writer = new TripWriter(platform, this.recording, anchor));
     state$.phase.set('recording');
@@ -111,6 +113,7 @@ export class RecordingSession {
     this.unsubscribeFromRecorder?.();
     this.stallTimeout.cancel();
     this.restartTimeout.cancel();
+    this.dependencies.notification.cancelUpdate();
     this.writer = null;
   }
 
@@ -157,11 +160,12 @@ export class RecordingSession {
   }
 
   private startSegment(writer: TripWriter, fileIndex: number, elapsedMs: number): void {
-    const { state$, platform, library } = this.dependencies;
+    const { state$, platform, library, notification } = this.dependencies;
     writer.startSegment(fileIndex, elapsedMs, state$.isMicrophoneSilenced.peek());
     state$.segmentStartElapsedMs.set(platform.clock.getElapsedMs());
     if (writer.tripId === state$.tripId.peek()) return;
     this.publishTripStart(writer.tripId);
+    notification.updateText();
     library.service.notifyChange();
   }
 
@@ -181,9 +185,12 @@ export class RecordingSession {
   }
 
   private detectImpact(writer: TripWriter, elapsedMs: number, peakG: number): void {
-    const { settings$, library } = this.dependencies;
+    const { settings$, library, notification } = this.dependencies;
     if (!Number.isFinite(peakG) || peakG <= settings$.impactThresholdG.peek()) return;
-    if (writer.addImpact(elapsedMs, peakG)) library.service.notifyChange();
+    if (writer.addImpact(elapsedMs, peakG)) {
+      library.service.notifyChange();
+      notification.scheduleUpdate();
+    }
     this.dependencies.showProtectionNotice({ reason: 'impact', peakG });
   }
 

@@ -11,7 +11,9 @@ import type { Settings } from '../settings/types';
 import { Timeout } from '../Timeout';
 import { GpsTracker } from './GpsTracker';
 import { openRecording } from './journal';
+import { getLiveProtection } from './liveProtection';
 import { RecordingAlerts } from './RecordingAlerts';
+import { RecordingNotification } from './RecordingNotification';
 import { RecordingSession } from './RecordingSession';
 import { recoverRecordings } from './recovery';
 import { RecoveryReportStore } from './RecoveryReportStore';
@@ -56,14 +58,17 @@ export function createRecordingService(dependencies: RecordingDependencies) {
   const state$ = observable({ ...IDLE_STATE });
   const protectionNotice$ = observable<ProtectionNotice | null>(null);
   const stopReason$ = observable<StopReason | null>(null);
+  const savedSegmentCount$ = observable<number | null>(null);
   const recoveryReport$ = observable<RecoveryReport | null>(null);
   const tripSummary$ = observable<TripSummary | null>(null);
 
   const isRecording = () => state$.phase.peek() !== 'idle';
   const sealer = new Sealer(platform, library);
   const alerts = new RecordingAlerts(platform.notifier, i18n);
+  const notification = new RecordingNotification(platform, i18n, settings$, state$);
   const gpsTracker = new GpsTracker(platform, permissions$.location, isRecording);
   const noticeTimeout = new Timeout(clock, NOTICE_DURATION_MS, () => protectionNotice$.set(null));
+  const savedTimeout = new Timeout(clock, NOTICE_DURATION_MS, () => savedSegmentCount$.set(null));
   const recoveryReports = new RecoveryReportStore(platform.keyValueStore);
   let session: RecordingSession | null = null;
   let isStopRequested = false;
@@ -88,6 +93,14 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     recoveryReport$.set(userId ? recoveryReports.findReport(userId) : null);
   }
 
+  /** A trip with impacts needs no confirmation, because its summary opens. */
+  function confirmSavedTrip(tripId: string | null): void {
+    const trip = tripId === null ? null : library.service.getTrip(tripId);
+    if (!trip?.segmentCount || tripSummary$.peek()?.trip.id === trip.id) return;
+    savedSegmentCount$.set(trip.segmentCount);
+    savedTimeout.restart();
+  }
+
   /** Seals what is left, tells the driver of a stop that they did not ask for, and goes idle. */
   async function finishRecording(
     recording: OpenRecording | null,
@@ -99,6 +112,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     try {
       if (recording) await sealer.finishRecording(recording.id, { isRecovery: false });
       publishReports();
+      if (!reason) confirmSavedTrip(state$.tripId.peek());
     } catch (error) {
       reportError('finishing the recording', error);
       reason ??= 'error';
@@ -120,7 +134,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
   }
 
   async function startSession(recording: OpenRecording, isRestart: boolean): Promise<void> {
-    const services = { platform, library, sealer, alerts, gpsTracker };
+    const services = { platform, library, sealer, alerts, notification, gpsTracker };
     session = new RecordingSession(
       { ...services, settings$, state$, showProtectionNotice },
       recording,
@@ -141,6 +155,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     isStopRequested = false;
     state$.phase.set('starting');
     stopReason$.set(null);
+    savedSegmentCount$.set(null);
     alerts.clearProblem();
     let recording: OpenRecording | null = null;
     try {
@@ -161,6 +176,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     gps$: gpsTracker.gps$,
     protectionNotice$,
     stopReason$,
+    savedSegmentCount$,
     recoveryReport$,
     tripSummary$,
     startRecording() {
@@ -175,6 +191,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
       await finished;
     },
     protectCurrentSegments: () => session?.protectManually(),
+    getLiveProtection: (tripId) => getLiveProtection(database, tripId),
     watchLocation: () => gpsTracker.watchLocation(),
     decideImpacts(impactIds, decision) {
       const tripId = tripSummary$.peek()?.trip.id;
@@ -215,10 +232,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
     if (platform.appState.getValue() === 'foreground' && !isRecording()) alerts.cancelWatchdog();
   }
 
-  function updateNotificationText(): void {
-    if (session) recorder.updateNotificationText(alerts.getServiceNotificationText());
-  }
-
+  const updateNotificationText = () => notification.updateText();
   i18n.on('languageChanged', updateNotificationText);
   const subscriptions: Unsubscribe[] = [
     () => i18n.off('languageChanged', updateNotificationText),
@@ -253,6 +267,7 @@ export function createRecordingService(dependencies: RecordingDependencies) {
       session?.dispose();
       gpsTracker.dispose();
       noticeTimeout.cancel();
+      savedTimeout.cancel();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { launchLocalServices } from '../../../dev/fakes/launchLocalServices';
 import { recordTrip, startTrip, stopTrip } from '../../../dev/fakes/recordTrip';
@@ -35,6 +35,32 @@ async function recordPotholes(app) {
   }
   return tripId;
 }
+
+describe('the recording notification', () => {
+  it('names an impact', async () => {
+    const app = await launchLocalServices();
+    await startTrip(app);
+
+    app.platform.recorder.simulateAcceleration(7);
+    await app.platform.clock.advanceTime(1000);
+
+    expect(app.platform.recorder.options.notificationText).toMatchObject({
+      title: 'Impact detected · still recording',
+      body: '7.0\u00a0g at 08:00:00. Its clips are protected.',
+    });
+  });
+
+  it('counts a run of potholes without raising an alert', async () => {
+    const app = await launchLocalServices();
+    const showAlert = vi.spyOn(app.platform.notifier, 'showAlert');
+
+    await recordPotholes(app);
+
+    const { title } = app.platform.recorder.options.notificationText;
+    expect(title).toBe('9 impacts detected · still recording');
+    expect(showAlert).not.toHaveBeenCalled();
+  });
+});
 
 describe('impact detection', () => {
   it('protects the previous, current and next segment at 3 g', async () => {

@@ -35,6 +35,14 @@ export interface ProtectionNotice {
   peakG: number | null;
 }
 
+/** What the trip in progress has protected beyond its sealed segments. */
+export interface LiveProtection {
+  tripId: string;
+  impacts: ImpactEvent[];
+  /** Segments that will be protected when they are sealed: the current one and later ones. */
+  unsealedIndexes: number[];
+}
+
 /** Why a recording did not start, or ended without the driver asking. */
 export type StopReason = 'camera_denied' | 'storage_full' | 'overheated' | 'start_failed' | 'error';
 
@@ -63,6 +71,8 @@ export interface RecordingService {
   gps$: Observable<GpsState>;
   protectionNotice$: Observable<ProtectionNotice | null>;
   stopReason$: Observable<StopReason | null>;
+  /** Set for a few seconds after a requested stop: the number of segments in the saved trip. */
+  savedSegmentCount$: Observable<number | null>;
   /** What recovery made of the last crash. It survives a restart until dismissed. */
   recoveryReport$: Observable<RecoveryReport | null>;
   /** The latest ended trip with impacts to review. It survives a restart until dismissed. */
@@ -74,6 +84,8 @@ export interface RecordingService {
   stopRecording(): Promise<void>;
   /** Protects the previous, current and next segment. Does nothing while idle. */
   protectCurrentSegments(): void;
+  /** Changes with `segments.revision$`. */
+  getLiveProtection(tripId: string): LiveProtection;
   /** Keeps `gps$` live while idle, until the returned function is called. */
   watchLocation(): Unsubscribe;
   /** Takes effect at once, and can be changed again until the summary is dismissed. */

@@ -6,6 +6,12 @@ export const notifications = {
     stopLabel: 'Stop',
     protectLabel: 'Protect',
   },
+  impact: {
+    title_one: 'Impact detected · still recording',
+    title_other: '{{count}} impacts detected · still recording',
+    body_one: '{{force}} at {{time}}. Its clips are protected.',
+    body_other: 'Strongest: {{force}} at {{time}}. Their clips are protected.',
+  },
   alertChannelName: 'Recording alerts',
   alerts: {
     watchdog: {

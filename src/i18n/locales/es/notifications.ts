@@ -9,6 +9,12 @@ export const notifications: Translation<typeof source> = {
     stopLabel: 'Detener',
     protectLabel: 'Proteger',
   },
+  impact: {
+    title_one: 'Impacto detectado · sigue grabando',
+    title_other: '{{count}} impactos detectados · sigue grabando',
+    body_one: '{{force}} a las {{time}}. Sus clips están protegidos.',
+    body_other: 'El mayor: {{force}} a las {{time}}. Sus clips están protegidos.',
+  },
   alertChannelName: 'Alertas de grabación',
   alerts: {
     watchdog: {

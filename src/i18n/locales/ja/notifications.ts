@@ -9,6 +9,10 @@ export const notifications: Translation<typeof source> = {
     stopLabel: '停止',
     protectLabel: '保護',
   },
+  impact: {
+    title_other: '衝撃を{{count}}回検知 · 録画を継続中',
+    body_other: '{{time}}に最大{{force}}。クリップを保護しました。',
+  },
   alertChannelName: '録画の警告',
   alerts: {
     watchdog: {

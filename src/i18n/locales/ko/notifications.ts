@@ -9,6 +9,10 @@ export const notifications: Translation<typeof source> = {
     stopLabel: '중지',
     protectLabel: '보호',
   },
+  impact: {
+    title_other: '충격 {{count}}회 감지 · 계속 녹화 중',
+    body_other: '{{time}}에 최대 {{force}}. 클립을 보호했습니다.',
+  },
   alertChannelName: '녹화 경고',
   alerts: {
     watchdog: {
