@@ -43,6 +43,7 @@ test('a new driver signs up, records, plays, verifies and backs up a drive', asy
     await waitForText(page, 'Keep recording behind other apps');
     await pressButton(page, 'Not now');
     await pressButton(page, 'Continue');
+    await page.getByRole('radio', { name: /^No, wait for Wi-Fi/ }).click();
     await pressButton(page, 'Finish');
   });
 

@@ -1,6 +1,7 @@
 import { pressButton, waitForText } from '../support/pageActions';
 import { createCredentials } from '../support/Phone';
 import { scene } from '../support/scene';
+import { signIn } from '../support/screens';
 
 scene('permissions', async ({ phone, page, capture }) => {
   async function captureStep(name: string, text: string | RegExp) {
@@ -22,6 +23,9 @@ scene('permissions', async ({ phone, page, capture }) => {
 
   await captureStep('location', 'Show where, and how fast');
   await pressButton(page, 'Allow location');
+  await pressButton(page, 'Don’t allow');
+  await captureStep('location-denied', /To allow it later/);
+  await pressButton(page, 'Allow location');
   await pressButton(page, 'Allow');
 
   await captureStep('background-location', 'Location in the background');
@@ -40,4 +44,23 @@ scene('permissions', async ({ phone, page, capture }) => {
   await pressButton(page, 'Continue');
 
   await captureStep('mobile-data', 'Back up protected clips on mobile data?');
+});
+
+scene('permissions: a new phone', async ({ phone, page, capture }) => {
+  const credentials = await phone.signUp();
+  await phone.recordDrive({ seconds: 10 });
+  await phone.waitUntilBackedUp();
+  await phone.erasePhone();
+  await signIn(page, credentials);
+  await waitForText(page, 'We found your backup');
+  await capture('permissions-backup-found');
+
+  await pressButton(page, 'Go to my clips');
+  await waitForText(page, /1 clip/);
+  await phone.openTab('Record');
+  await waitForText(page, 'Set up this phone to record');
+  await capture('record-setup-needed', { hasLandscape: true });
+
+  await pressButton(page, 'Set up recording');
+  await waitForText(page, 'Let Roadseal see the road');
 });

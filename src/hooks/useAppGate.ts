@@ -8,10 +8,12 @@ export function useAppGate() {
   const isSignedIn = useSelector(() => auth.user$.get() !== null);
   const isSessionExpired = useSelector(auth.isSessionExpired$);
   const hasCompletedOnboarding = useSelector(settings.settings$.hasCompletedOnboarding);
+  const isOnboardingDeferred = useSelector(settings.settings$.isOnboardingDeferred);
 
   return {
     isSignedIn,
-    canOpenTabs: isSignedIn && hasCompletedOnboarding,
+    canOpenTabs: isSignedIn && (hasCompletedOnboarding || isOnboardingDeferred),
+    canOpenOnboarding: isSignedIn && !hasCompletedOnboarding,
     // An expired session keeps the tabs open, so that recording and review go on.
     canSignIn: !isSignedIn || isSessionExpired,
   };

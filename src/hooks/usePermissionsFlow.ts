@@ -5,6 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import type { PermissionName } from '../services/platform';
 import { suggestLoopCapMB } from '../services/segments/loopCapacity';
 import { useAsyncAction } from './useAsyncAction';
+import { useSegmentsQuery } from './useSegmentsQuery';
 import { useServices } from './useServices';
 
 const PERMISSION_STEPS = [
@@ -30,9 +31,14 @@ function isPermissionStep(step: FlowStep): step is PermissionName {
 export function usePermissionsFlow() {
   const { permissions, platform, settings } = useServices();
   const statuses = useSelector(() => ({ ...permissions.statuses$.get() }));
+  const isDeferred = useSelector(settings.settings$.isOnboardingDeferred);
+  // Nothing is recorded before this flow ends, so every trip comes from the backup.
+  const hasTrips = useSegmentsQuery(
+    (segments) => segments.listTrips('all', { limit: 1 }).length > 0,
+  );
   const { canRecordInBackground } = platform.recorder;
 
-  // Fixed at the start, so that the step count does not change under the driver.
+  // Fixed at the start, so that a granted permission keeps its step number.
   const [steps] = useState<FlowStep[]>(() => [
     ...PERMISSION_STEPS.filter(
       (name) =>
@@ -46,7 +52,7 @@ export function usePermissionsFlow() {
   const [passedSteps, setPassedSteps] = useState<FlowStep[]>([]);
   const [requestedSteps, setRequestedSteps] = useState<FlowStep[]>([]);
   const [dailyMinutes, setDailyMinutes] = useState(DEFAULT_DAILY_MINUTES);
-  const [isCellularAllowed, setIsCellularAllowed] = useState(false);
+  const [isCellularAllowed, setIsCellularAllowed] = useState<boolean | null>(null);
   const { run, isBusy, errorMessage } = useAsyncAction((action: () => unknown) => action());
 
   function isPending(candidate: FlowStep): boolean {
@@ -59,6 +65,11 @@ export function usePermissionsFlow() {
     'mobileData';
   const previousStep = passedSteps.filter(isPending).at(-1);
   const hasRequested = requestedSteps.includes(step);
+  // Without location the background step is never shown, and must leave no hole in the numbers.
+  const isLocationSkipped = passedSteps.includes('location') && isPending('location');
+  const numberedSteps = steps.filter((name) => name !== 'backgroundLocation' || !isLocationSkipped);
+  const stepNumber = numberedSteps.indexOf(step) + 1;
+  const isBlocked = isPermissionStep(step) && statuses[step] === 'blocked';
 
   function goBack() {
     setPassedSteps(passedSteps.filter((passedStep) => passedStep !== previousStep));
@@ -82,17 +93,20 @@ export function usePermissionsFlow() {
   function finishFlow() {
     return settings.updateSettings({
       loopCapMB: suggestLoopCapMB(dailyMinutes),
-      isCellularAllowedForProtected: isCellularAllowed,
+      isCellularAllowedForProtected: isCellularAllowed === true,
       hasCompletedOnboarding: true,
     });
   }
 
   return {
     step,
-    stepNumber: steps.indexOf(step) + 1,
-    stepCount: steps.length,
+    stepNumber,
+    stepCount: numberedSteps.length,
     hasRequested,
-    isRefused: isPermissionStep(step) && (hasRequested || statuses[step] === 'blocked'),
+    isRefused: isBlocked || (isPermissionStep(step) && hasRequested),
+    isBlocked,
+    isBackupOffered: hasTrips && stepNumber === 1,
+    isDeferred,
     canRecordInBackground,
     dailyMinutes,
     isCellularAllowed,
@@ -104,6 +118,7 @@ export function usePermissionsFlow() {
     passStep: () => setPassedSteps([...passedSteps, step]),
     requestStep: () => run(requestStep),
     openSystemSettings: () => run(() => permissions.openSystemSettings()),
+    deferFlow: () => run(() => settings.updateSettings({ isOnboardingDeferred: true })),
     finishFlow: () => run(finishFlow),
   };
 }

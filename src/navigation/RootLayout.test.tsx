@@ -63,7 +63,7 @@ describe('after a screen error', () => {
     query.mockRestore();
     await pressControl('Try again');
 
-    expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting for the current clip')).toBeOnTheScreen();
   });
 
   it('leads back to Record', async () => {

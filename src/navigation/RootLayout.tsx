@@ -7,7 +7,7 @@ import { useTheme } from '../hooks/useTheme';
 import { ErrorScreen } from '../screens/ErrorScreen';
 
 export function RootLayout() {
-  const { isSignedIn, canOpenTabs, canSignIn } = useAppGate();
+  const { canOpenTabs, canOpenOnboarding, canSignIn } = useAppGate();
   const { colors, colorScheme } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isRecordShown = usePathname() === '/' && canOpenTabs;
@@ -35,7 +35,7 @@ export function RootLayout() {
           <Stack.Screen name="backup-storage" />
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && !canOpenTabs}>
+        <Stack.Protected guard={canOpenOnboarding}>
           <Stack.Screen name="permissions" />
         </Stack.Protected>
         <Stack.Protected guard={canSignIn}>

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { launchWithTrip } from '../../dev/fakes/backupFixtures';
 import { createTestPlatform } from '../../dev/fakes/createTestPlatform';
-import { createTestServices } from '../../dev/fakes/createTestServices';
+import { createTestServices, TEST_CREDENTIALS } from '../../dev/fakes/createTestServices';
 import { pressControl } from '../../dev/testing/interactions';
 import { advanceTime, renderScreen } from '../../dev/testing/renderScreen';
 
@@ -24,6 +26,19 @@ async function renderFlow({ statuses, answers, settings, canRecordInBackground =
     settings: { hasCompletedOnboarding: false, ...settings },
   });
   return renderScreen('/permissions', { services });
+}
+
+/** Signs in on a new phone to an account whose backup holds a trip. */
+async function renderNewPhone() {
+  const { app } = await launchWithTrip(2);
+  const services = await createTestServices({
+    api: app.api,
+    isSignedIn: false,
+    settings: { hasCompletedOnboarding: false },
+  });
+  await services.auth.signIn(TEST_CREDENTIALS);
+  await renderScreen('/permissions', { services });
+  await advanceTime(services);
 }
 
 function expectStep(title) {
@@ -66,12 +81,60 @@ it('goes back to a skipped step', async () => {
   expectStep('Show where, and how fast');
 });
 
-it('says what a refused location means', async () => {
+it('numbers the steps without a hole after location is refused', async () => {
+  await renderFlow({ statuses: UNASKED, answers: { location: 'denied' } });
+  await pressControl('Allow camera');
+  await pressControl('Allow location');
+
+  await pressControl('Continue');
+
+  expect(screen.getByLabelText('Step 3 of 5')).toBeOnTheScreen();
+});
+
+it('suggests mounting the phone sideways', async () => {
+  await renderFlow({ statuses: UNASKED });
+
+  expect(screen.getByText(/^Mount the phone sideways/)).toBeOnTheScreen();
+});
+
+it('lets the driver skip the camera without refusing it', async () => {
+  await renderFlow({ statuses: UNASKED });
+
+  await pressControl('Not now');
+
+  expectStep('Show where, and how fast');
+});
+
+it('explains the loop where it first appears', async () => {
+  await renderFlow();
+
+  expect(screen.getByText(/in a loop: when its space is full, new clips/)).toBeOnTheScreen();
+});
+
+it('opens Clips from the first step on a new phone with a backup', async () => {
+  await renderNewPhone();
+
+  await pressControl('Go to my clips');
+
+  expect(screen).toHavePathname('/clips');
+});
+
+it('resumes a deferred first run from Record', async () => {
+  await renderNewPhone();
+  await pressControl('Go to my clips');
+  await act(async () => router.navigate('/'));
+
+  await pressControl('Set up recording');
+
+  expect(screen).toHavePathname('/permissions');
+});
+
+it('says how to allow a refused location later', async () => {
   await renderFlow({ statuses: { location: 'undetermined' }, answers: { location: 'denied' } });
 
   await pressControl('Allow location');
 
-  expect(screen.getByText(/^You can still record/)).toBeOnTheScreen();
+  expect(screen.getByText(/To allow it later, tap “No GPS” on Record/)).toBeOnTheScreen();
 });
 
 it('offers the system settings when the camera is refused', async () => {
@@ -101,10 +164,20 @@ it('explains battery optimisation on a phone that records in the background', as
   expectStep('Keep recording behind other apps');
 });
 
-it('keeps the default cap and stays off mobile data unless the driver chooses', async () => {
+it('preselects no answer about mobile data', async () => {
+  await renderFlow();
+
+  await pressControl('Continue');
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
+});
+
+it('keeps the default cap and stays off mobile data after No', async () => {
   const { settings } = await renderFlow();
 
   await pressControl('Continue');
+  await pressControl(/^No, wait for Wi-Fi/, 'radio');
   await pressControl('Finish');
 
   expect(settings.settings$.get()).toMatchObject({

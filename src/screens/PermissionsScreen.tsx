@@ -1,3 +1,6 @@
+import { Redirect } from 'expo-router';
+
+import { BackupFoundBanner } from '../components/permissions/BackupFoundBanner';
 import { DailyDrivingStep } from '../components/permissions/DailyDrivingStep';
 import { FlowButtons } from '../components/permissions/FlowButtons';
 import { FlowHeader } from '../components/permissions/FlowHeader';
@@ -9,6 +12,7 @@ import { usePermissionsFlow } from '../hooks/usePermissionsFlow';
 export function PermissionsScreen() {
   const flow = usePermissionsFlow();
   const { step } = flow;
+  if (flow.isDeferred) return <Redirect href="/clips" />;
 
   function renderStep() {
     if (step === 'dailyDriving') return <DailyDrivingStep flow={flow} />;
@@ -28,6 +32,7 @@ export function PermissionsScreen() {
         </>
       }
     >
+      {flow.isBackupOffered && <BackupFoundBanner onOpenClips={flow.deferFlow} />}
       {renderStep()}
     </Screen>
   );

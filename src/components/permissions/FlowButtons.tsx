@@ -22,7 +22,8 @@ export function FlowButtons({ flow }: FlowButtonsProps) {
     const openSettings = { label: t('permissions.openSettings'), onPress: flow.openSystemSettings };
 
     if (step === 'mobileData') {
-      return [{ label: t('permissions.finish'), isBusy, onPress: flow.finishFlow }];
+      const isDisabled = flow.isCellularAllowed === null;
+      return [{ label: t('permissions.finish'), isBusy, isDisabled, onPress: flow.finishFlow }];
     }
     if (step === 'dailyDriving') return [next];
     // No API reports the exemption, so the driver confirms it by continuing.
@@ -31,14 +32,14 @@ export function FlowButtons({ flow }: FlowButtonsProps) {
         ? [next, openSettings]
         : [{ ...openSettings, onPress: flow.requestStep }, skip];
     }
-    // A driver who refuses the camera may still go on, to reach their backed-up clips.
-    if (flow.isRefused) return step === 'camera' ? [openSettings, skip] : [next, openSettings];
     const allow = { label: t(`permissions.${step}.allow`), isBusy, onPress: flow.requestStep };
-    return step === 'camera' ? [allow] : [allow, skip];
+    if (!flow.isRefused) return [allow, skip];
+    if (step === 'camera') return [openSettings, skip];
+    return [next, flow.isBlocked ? openSettings : allow];
   }
 
   return (
-    <View style={[styles.buttons, isLandscape ? styles.row : step === 'camera' && styles.twoRows]}>
+    <View style={[styles.buttons, isLandscape && styles.row]}>
       {getActions().map((action, index) => (
         <Button
           key={index}
@@ -55,7 +56,5 @@ const styles = StyleSheet.create({
   // The main action stays at the bottom, under the same thumb at every step.
   buttons: { flexDirection: 'column-reverse', gap: spacing.xs },
   row: { flexDirection: 'row-reverse' },
-  // Keeps room for the button that a refusal adds, so that the text above does not move.
-  twoRows: { minHeight: 100 },
   fill: { flex: 1 },
 });

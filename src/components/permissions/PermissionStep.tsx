@@ -34,10 +34,14 @@ export function PermissionStep({ step, flow }: PermissionStepProps) {
       {flow.isRefused && step !== 'battery' ? (
         <Banner
           tone={step === 'camera' ? 'error' : 'warning'}
-          message={t(`permissions.${step}.denied`)}
+          message={t(
+            step === 'location' && !flow.isBlocked
+              ? 'permissions.location.deniedOnce'
+              : `permissions.${step}.denied`,
+          )}
         />
       ) : (
-        <Banner message={note} />
+        <Banner icon={step === 'camera' ? 'phone-landscape-outline' : undefined} message={note} />
       )}
     </>
   );

@@ -10,7 +10,8 @@ interface RadioListProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string; description?: string }[];
-  value: Value;
+  /** Null selects nothing. */
+  value: Value | null;
   onChange: (value: Value) => void;
   size?: 'small' | 'medium';
 }
@@ -25,7 +26,7 @@ export function RadioList<Value extends string | number | boolean>({
 }: RadioListProps<Value>) {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={size === 'medium' && styles.spaced}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const cardStyle = {
@@ -50,7 +51,7 @@ export function RadioList<Value extends string | number | boolean>({
                 {option.label}
               </Text>
               {option.description !== undefined && (
-                <Text variant="label" color="secondaryText">
+                <Text variant={size === 'small' ? 'caption' : 'label'} color="secondaryText">
                   {option.description}
                 </Text>
               )}
@@ -63,7 +64,7 @@ export function RadioList<Value extends string | number | boolean>({
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: spacing.sm },
+  group: { gap: spacing.sm },
   option: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -31,6 +31,7 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'dark', 'light']),
   backupRetentionDays: retentionDaysSchema,
   hasCompletedOnboarding: z.boolean(),
+  isOnboardingDeferred: z.boolean(),
   hasSeenForegroundNotice: z.boolean(),
 }) satisfies z.ZodType<Settings>;
 
@@ -56,6 +57,7 @@ function getDefaultSettings({ locale, units }: DeviceInfo): Settings {
     theme: 'dark',
     backupRetentionDays: null,
     hasCompletedOnboarding: false,
+    isOnboardingDeferred: false,
     hasSeenForegroundNotice: false,
   };
 }

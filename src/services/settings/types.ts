@@ -27,6 +27,8 @@ export interface Settings {
   backupRetentionDays: number | null;
   /** The Permissions flow and its two questions are done. */
   hasCompletedOnboarding: boolean;
+  /** The driver left that flow to see restored trips. Record asks for it before a drive. */
+  isOnboardingDeferred: boolean;
   /** The driver knows that this phone records only while the app is on screen. */
   hasSeenForegroundNotice: boolean;
 }

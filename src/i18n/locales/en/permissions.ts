@@ -2,10 +2,15 @@ export const permissions = {
   step: 'Step {{current}} of {{total}}',
   skip: 'Not now',
   openSettings: 'Open settings',
+  backupFound: {
+    title: 'We found your backup',
+    body: 'You can set up recording later.',
+    action: 'Go to my clips',
+  },
   camera: {
     title: 'Let Roadseal see the road',
-    body: 'The camera films your drive in 30-second clips. Each one is sealed, so any edit shows.',
-    note: 'Nothing is saved until recording starts.',
+    body: 'The camera films your drive in 30-second clips, each sealed so that any edit shows. Nothing is saved until recording starts.',
+    note: 'Mount the phone sideways for a wider view.',
     allow: 'Allow camera',
     denied: 'Roadseal can’t record without the camera. Allow it in your phone’s settings.',
   },
@@ -23,6 +28,8 @@ export const permissions = {
     allow: 'Allow location',
     denied:
       'You can still record. Clips will show “no GPS” until you allow location in your phone’s settings.',
+    deniedOnce:
+      'You can still record, without position or speed. To allow it later, tap “No GPS” on Record.',
   },
   backgroundLocation: {
     title: 'Location in the background',
@@ -47,18 +54,18 @@ export const permissions = {
   },
   dailyDriving: {
     title: 'How long do you drive a day?',
-    body: 'When the loop is full, new clips replace the oldest. Protected clips always stay.',
+    body: 'Roadseal records in a loop: when its space is full, new clips replace the oldest. Clips of an impact stay.',
     option: 'Up to {{duration}}',
     size: 'Uses up to {{size}}',
     exceedsFreeSpace: 'Needs {{size}}; this phone has {{free}} free',
   },
   mobileData: {
     title: 'Back up protected clips on mobile data?',
-    body: 'A phone destroyed in a crash takes its unsent clips with it. Other clips always wait for Wi-Fi.',
+    body: 'An impact, or a tap on Protect, protects the clips around it so that the loop keeps them. Other clips always wait for Wi-Fi.',
     allow: 'Yes, right away',
     allowDetail: 'About 70 MB for each impact',
     wait: 'No, wait for Wi-Fi',
-    waitDetail: 'No video uses your data plan',
+    waitDetail: 'If a crash destroys the phone, they are lost',
   },
   changeLater: 'You can change this in Settings.',
   finish: 'Finish',

@@ -12,7 +12,7 @@ export const settings = {
     autoStart: 'Record on opening',
     autoStartDescription: 'Starts as soon as you open Roadseal',
     loop: 'Loop storage',
-    loopDescription: 'About {{duration}} of driving',
+    loopDescription: 'About {{duration}} of driving, then new clips replace the oldest',
     lowerLoopTitle: 'Lower loop storage to {{size}}?',
     lowerLoopMessage:
       'Your clips take {{used}} now. The oldest unprotected ones will be removed from this phone, even if they aren’t backed up.',
@@ -28,7 +28,7 @@ export const settings = {
     protectedOnCellular: 'Protected clips on mobile data',
     protectedOnCellularDescription: 'About 70 MB for each impact',
     sealNote:
-      'Each clip’s seal (under 1 KB, with no video or location) is sent at once on any network, so the server can confirm its time.',
+      'Each clip’s seal (under 1 KB) and any impact’s time and force, with no video or location, are sent at once on any network, so the server can confirm the clip’s time.',
   },
   storage: {
     section: 'Storage',

@@ -5,10 +5,15 @@ export const permissions: Translation<typeof source> = {
   step: 'Paso {{current}} de {{total}}',
   skip: 'Ahora no',
   openSettings: 'Abrir ajustes',
+  backupFound: {
+    title: 'Encontramos tu copia',
+    body: 'Puedes preparar la grabación después.',
+    action: 'Ir a mis clips',
+  },
   camera: {
     title: 'Deja que Roadseal vea la carretera',
-    body: 'La cámara graba tu trayecto en clips de 30 segundos. Cada uno se sella, así que cualquier cambio se nota.',
-    note: 'No se guarda nada hasta que empieza la grabación.',
+    body: 'La cámara graba tu trayecto en clips de 30 segundos, sellados para que cualquier cambio se note. No se guarda nada hasta que empiezas a grabar.',
+    note: 'Coloca el teléfono en horizontal para grabar más carretera.',
     allow: 'Permitir la cámara',
     denied: 'Roadseal no puede grabar sin la cámara. Permítela en los ajustes del teléfono.',
   },
@@ -27,6 +32,8 @@ export const permissions: Translation<typeof source> = {
     allow: 'Permitir la ubicación',
     denied:
       'Puedes grabar igualmente. Los clips mostrarán «sin GPS» hasta que permitas la ubicación en los ajustes del teléfono.',
+    deniedOnce:
+      'Puedes grabar sin posición ni velocidad. Para permitirla después, toca «Sin GPS» en Grabar.',
   },
   backgroundLocation: {
     title: 'Ubicación en segundo plano',
@@ -52,18 +59,18 @@ export const permissions: Translation<typeof source> = {
   },
   dailyDriving: {
     title: '¿Cuánto conduces al día?',
-    body: 'Cuando el bucle se llena, los clips nuevos sustituyen a los más antiguos. Los protegidos siempre se conservan.',
+    body: 'Roadseal graba en bucle: al llenarse su espacio, los clips nuevos sustituyen a los más antiguos. Los de un impacto se quedan.',
     option: 'Hasta {{duration}}',
     size: 'Ocupa hasta {{size}}',
     exceedsFreeSpace: 'Necesita {{size}}; hay {{free}} libres',
   },
   mobileData: {
     title: '¿Subir los clips protegidos con datos móviles?',
-    body: 'Si el teléfono se rompe en un accidente, se pierden los clips sin enviar. Los demás clips esperan al wifi.',
+    body: 'Tras un impacto o al tocar Proteger, los clips quedan protegidos del bucle. Los demás esperan al wifi.',
     allow: 'Sí, de inmediato',
     allowDetail: 'Unos 70 MB por impacto',
     wait: 'No, esperar al wifi',
-    waitDetail: 'Ningún vídeo gasta tus datos',
+    waitDetail: 'Si el teléfono se rompe, se pierden',
   },
   changeLater: 'Puedes cambiarlo en Ajustes.',
   finish: 'Terminar',

@@ -16,7 +16,8 @@ export const settings: Translation<typeof source> = {
     autoStart: 'Grabar al abrir',
     autoStartDescription: 'Empieza en cuanto abres Roadseal',
     loop: 'Espacio del bucle',
-    loopDescription: 'Aprox. {{duration}} de conducción',
+    loopDescription:
+      'Aprox. {{duration}} de conducción; luego se sustituyen los clips más antiguos',
     lowerLoopTitle: '¿Reducir el bucle a {{size}}?',
     lowerLoopMessage:
       'Tus clips ocupan {{used}}. Los más antiguos sin proteger se borrarán del teléfono, aunque no tengan copia de seguridad.',
@@ -32,7 +33,7 @@ export const settings: Translation<typeof source> = {
     protectedOnCellular: 'Clips protegidos con datos móviles',
     protectedOnCellularDescription: 'Unos 70 MB por impacto',
     sealNote:
-      'El sello de cada clip (menos de 1 KB, sin vídeo ni ubicación) se envía al momento por cualquier red para que el servidor confirme su hora.',
+      'El sello de cada clip (menos de 1 KB) y la hora y fuerza de cada impacto (sin vídeo ni ubicación) se envían al momento por cualquier red, para que el servidor confirme su hora.',
   },
   storage: {
     section: 'Almacenamiento',

@@ -5,10 +5,15 @@ export const permissions: Translation<typeof source> = {
   step: 'ステップ {{current}}/{{total}}',
   skip: 'あとで',
   openSettings: '設定を開く',
+  backupFound: {
+    title: 'バックアップが見つかりました',
+    body: '録画の設定はあとでもできます。',
+    action: 'クリップを見る',
+  },
   camera: {
     title: 'カメラで道路を記録する',
-    body: 'カメラで走行を30秒ごとのクリップに録画します。クリップは1つずつ封印されるため、編集すれば必ずわかります。',
-    note: '録画を開始するまで何も保存されません。',
+    body: '走行を30秒ごとのクリップに録画し、編集すればわかるように1つずつ封印します。録画を開始するまで何も保存されません。',
+    note: '端末を横向きに取り付けると、道路をより広く撮影できます。',
     allow: 'カメラを許可',
     denied: 'カメラなしでは録画できません。端末の設定で許可してください。',
   },
@@ -26,6 +31,8 @@ export const permissions: Translation<typeof source> = {
     allow: '位置情報を許可',
     denied:
       '録画はできます。端末の設定で位置情報を許可するまで、クリップには「GPSなし」と表示されます。',
+    deniedOnce:
+      '位置と速度なしで録画できます。あとで許可するには、録画画面の「GPSなし」をタップしてください。',
   },
   backgroundLocation: {
     title: '位置情報を常に許可する',
@@ -49,18 +56,18 @@ export const permissions: Translation<typeof source> = {
   },
   dailyDriving: {
     title: '1日にどのくらい運転しますか？',
-    body: 'ループ容量がいっぱいになると、古いクリップから上書きされます。保護したクリップは残ります。',
+    body: 'Roadsealはループ録画です。容量がいっぱいになると古いクリップから上書きされ、衝撃時のクリップは残ります。',
     option: '{{duration}}まで',
     size: '最大{{size}}を使用',
     exceedsFreeSpace: '{{size}}が必要（空きは{{free}}）',
   },
   mobileData: {
     title: '保護したクリップをモバイル通信でもバックアップしますか？',
-    body: '事故で端末が壊れると、未送信のクリップも失われます。ほかのクリップはWi-Fi接続時にだけ送信します。',
+    body: '衝撃の検知時や「保護」のタップ時のクリップは保護され、上書きされません。ほかのクリップはWi-Fiでのみ送信します。',
     allow: 'はい、すぐに送信',
     allowDetail: '衝撃1回あたり約70 MB',
     wait: 'いいえ、Wi-Fiを待つ',
-    waitDetail: '動画の送信に通信量を使いません',
+    waitDetail: '事故で端末が壊れるとクリップも失われます',
   },
   changeLater: 'あとから設定で変更できます。',
   finish: '完了',

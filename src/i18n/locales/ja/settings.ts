@@ -15,7 +15,7 @@ export const settings: Translation<typeof source> = {
     autoStart: '起動時に録画',
     autoStartDescription: 'Roadsealを開くとすぐに開始します',
     loop: 'ループ容量',
-    loopDescription: '約{{duration}}の走行分',
+    loopDescription: '約{{duration}}の走行分。超えると古い順に上書き',
     lowerLoopTitle: 'ループ容量を{{size}}に減らしますか？',
     lowerLoopMessage:
       '現在クリップは{{used}}を使用しています。保護していない古いクリップは、未バックアップでも端末から削除されます。',
@@ -31,7 +31,7 @@ export const settings: Translation<typeof source> = {
     protectedOnCellular: '保護クリップはモバイル通信も使用',
     protectedOnCellularDescription: '衝撃1回あたり約70 MB',
     sealNote:
-      'サーバーが時刻を確認できるよう、各クリップの封印（1 KB未満、映像・位置情報なし）は通信の種類を問わずすぐに送信されます。',
+      'クリップの封印（1 KB未満）と衝撃の時刻・強さ（映像と位置は含みません）は、サーバーが時刻を確認できるよう、どの回線でもすぐに送信されます。',
   },
   storage: {
     section: 'ストレージ',

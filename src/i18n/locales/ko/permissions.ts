@@ -5,10 +5,15 @@ export const permissions: Translation<typeof source> = {
   step: '{{current}}/{{total}}단계',
   skip: '나중에',
   openSettings: '설정 열기',
+  backupFound: {
+    title: '백업을 찾았습니다',
+    body: '녹화 설정은 나중에 해도 됩니다.',
+    action: '내 클립 보기',
+  },
   camera: {
     title: '도로를 촬영할 수 있게 해 주세요',
-    body: '카메라가 주행을 30초 클립으로 녹화합니다. 클립마다 봉인되어 편집하면 바로 드러납니다.',
-    note: '녹화를 시작하기 전에는 아무것도 저장되지 않습니다.',
+    body: '카메라가 주행을 30초 클립으로 녹화하고, 편집하면 드러나도록 클립마다 봉인합니다. 녹화를 시작하기 전에는 아무것도 저장되지 않습니다.',
+    note: '휴대폰을 가로로 거치하면 도로를 더 넓게 찍을 수 있습니다.',
     allow: '카메라 허용',
     denied: '카메라 없이는 녹화할 수 없습니다. 휴대폰 설정에서 허용해 주세요.',
   },
@@ -26,6 +31,8 @@ export const permissions: Translation<typeof source> = {
     allow: '위치 허용',
     denied:
       '녹화는 할 수 있습니다. 휴대폰 설정에서 위치를 허용할 때까지 클립에 ‘GPS 없음’으로 표시됩니다.',
+    deniedOnce:
+      '위치와 속도 없이도 녹화할 수 있습니다. 나중에 허용하려면 녹화 화면에서 ‘GPS 없음’을 누르세요.',
   },
   backgroundLocation: {
     title: '백그라운드 위치',
@@ -49,18 +56,18 @@ export const permissions: Translation<typeof source> = {
   },
   dailyDriving: {
     title: '하루에 얼마나 운전하나요?',
-    body: '반복 녹화 공간이 차면 오래된 클립부터 자동 정리됩니다. 보호된 클립은 항상 남습니다.',
+    body: 'Roadseal은 반복 녹화를 합니다. 공간이 차면 새 클립이 가장 오래된 클립을 대체하며, 충격 당시의 클립은 남습니다.',
     option: '{{duration}} 이내',
     size: '최대 {{size}} 사용',
     exceedsFreeSpace: '{{size}} 필요, 남은 공간 {{free}}',
   },
   mobileData: {
     title: '보호된 클립을 모바일 데이터로도 백업할까요?',
-    body: '사고로 휴대폰이 파손되면 보내지 못한 클립도 함께 사라집니다. 나머지 클립은 Wi-Fi에서만 백업합니다.',
+    body: '충격이 감지되거나 ‘보호’를 누르면 그때의 클립이 보호되어 자동 정리되지 않습니다. 나머지 클립은 Wi-Fi에서만 백업합니다.',
     allow: '네, 바로 백업',
     allowDetail: '충격 1회당 약 70 MB',
     wait: '아니요, Wi-Fi에서만',
-    waitDetail: '영상에 데이터를 쓰지 않습니다',
+    waitDetail: '사고로 휴대폰이 파손되면 클립도 사라집니다',
   },
   changeLater: '설정에서 언제든 바꿀 수 있습니다.',
   finish: '완료',

@@ -15,7 +15,7 @@ export const settings: Translation<typeof source> = {
     autoStart: '앱 실행 시 녹화',
     autoStartDescription: 'Roadseal을 열면 바로 시작합니다',
     loop: '반복 녹화 공간',
-    loopDescription: '주행 약 {{duration}} 분량',
+    loopDescription: '주행 약 {{duration}} 분량, 이후 오래된 클립부터 정리',
     lowerLoopTitle: '반복 녹화 공간을 {{size}}로 줄일까요?',
     lowerLoopMessage:
       '현재 클립이 {{used}}를 사용 중입니다. 보호되지 않은 오래된 클립은 백업 여부와 관계없이 휴대폰에서 삭제됩니다.',
@@ -31,7 +31,7 @@ export const settings: Translation<typeof source> = {
     protectedOnCellular: '보호된 클립은 모바일 데이터 사용',
     protectedOnCellularDescription: '충격 1회당 약 70 MB',
     sealNote:
-      '서버가 시각을 확인할 수 있도록 각 클립의 봉인(1 KB 미만, 영상·위치 제외)은 네트워크 종류와 관계없이 바로 전송됩니다.',
+      '클립의 봉인(1 KB 미만)과 충격의 시각·세기(영상과 위치 제외)는 서버가 시각을 확인할 수 있도록 모든 네트워크에서 즉시 전송됩니다.',
   },
   storage: {
     section: '저장 공간',
