@@ -20,7 +20,7 @@ test('a drive with an impact is green on the page, from a link and on the comman
 }, testInfo) => {
   await phone.recordDrive({ seconds: 75, impacts: [{ atSeconds: 40, peakG: 3.1 }] });
   await phone.waitUntilBackedUp();
-  await pressButton(page, 'Share evidence');
+  await pressButton(page, 'Export evidence');
   await waitForText(page, 'The reviewer will see: Intact');
 
   const zipPath = testInfo.outputPath('evidence.zip');

@@ -1,9 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
-import { useServices } from './useServices';
+import { useNetworkType } from './useNetworkType';
 
 export function useIsOffline(): boolean {
-  const { network } = useServices().platform;
-  const subscribe = useCallback((onChange: () => void) => network.subscribe(onChange), [network]);
-  return useSyncExternalStore(subscribe, () => network.getValue() === 'none');
+  return useNetworkType() === 'none';
 }

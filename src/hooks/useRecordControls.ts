@@ -13,6 +13,7 @@ export function useRecordControls() {
   const { permissions, platform, recording, settings } = useServices();
   const camera = useSelector(settings.settings$.camera);
   const cameraStatus = useSelector(permissions.statuses$.camera);
+  const hasCompletedOnboarding = useSelector(settings.settings$.hasCompletedOnboarding);
   const isAudioOn = useIsAudioOn();
   const [prompt, setPrompt] = useState<'stayOnScreen' | 'microphoneDenied' | null>(null);
   const { run, errorMessage, clearError } = useAsyncAction((action: () => unknown) => action());
@@ -60,6 +61,7 @@ export function useRecordControls() {
   return {
     camera,
     cameraStatus,
+    hasCompletedOnboarding,
     isAudioOn,
     prompt,
     errorMessage,
@@ -72,6 +74,7 @@ export function useRecordControls() {
     toggleAudio: () => run(toggleAudio),
     allowPermission: (name: PermissionName) => run(() => allowPermission(name)),
     openSystemSettings: () => run(openSystemSettings),
+    resumeOnboarding: () => run(() => settings.updateSettings({ isOnboardingDeferred: false })),
     setLoopCap: (loopCapMB: number) => run(() => settings.updateSettings({ loopCapMB })),
   };
 }

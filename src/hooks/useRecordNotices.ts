@@ -17,6 +17,7 @@ export function useRecordNotices(controls: RecordControls): RecordNotice[] {
   const state = useSelector(() => ({ ...recording.state$.get() }));
   const protectReason = useSelector(() => recording.protectionNotice$.get()?.reason);
   const peakG = useSelector(() => recording.protectionNotice$.get()?.peakG);
+  const savedCount = useSelector(recording.savedSegmentCount$);
   const stopNotices = useStopNotices();
   const advisoryNotices = useAdvisoryNotices(controls.setLoopCap);
 
@@ -32,6 +33,15 @@ export function useRecordNotices(controls: RecordControls): RecordNotice[] {
       tone: 'warning',
       title: t('record.notice.impact.title', { force: formatGForce(peakG ?? 0) }),
       body: t('record.notice.impact.body'),
+    });
+  }
+  if (savedCount !== null) {
+    notices.unshift({
+      id: 'saved',
+      icon: 'shield-checkmark',
+      tone: 'success',
+      title: t('record.notice.saved'),
+      body: t('record.sealedCount', { count: savedCount }),
     });
   }
   if (controls.errorMessage !== null) {

@@ -20,6 +20,12 @@ export function useTripSummary({ trip, impacts }: TripSummary) {
     platform.haptics.playFeedback('selection');
   });
 
+  function dismissSummary() {
+    // The sheet has shown the recovery report, so Record must not show it a second time.
+    if (recording.recoveryReport$.peek()) recording.dismissRecoveryReport();
+    recording.dismissTripSummary();
+  }
+
   return {
     protectedSegments,
     expandedImpactId,
@@ -27,6 +33,6 @@ export function useTripSummary({ trip, impacts }: TripSummary) {
     toggleImpact: (impactId: string) =>
       setExpandedImpactId(impactId === expandedImpactId ? undefined : impactId),
     decideImpacts: decision.run,
-    dismissSummary: () => recording.dismissTripSummary(),
+    dismissSummary,
   };
 }

@@ -24,20 +24,6 @@ async function simulateRecorder(services, simulate) {
   await advanceTime(services);
 }
 
-/** Records five minutes, which is ten segments, on mobile data. */
-async function renderSummary(impactTimesMs) {
-  const services = await createTestServices();
-  services.platform.network.setValue('cellular');
-  const { tripId } = await recordTrip(services, 299_000, { impactTimesMs });
-  await renderScreen('/', { services });
-  const listProtectedIndexes = () =>
-    services.segments
-      .getSegments({ tripId })
-      .filter((segment) => segment.isProtected)
-      .map((segment) => segment.index);
-  return { services, listProtectedIndexes };
-}
-
 describe('controls', () => {
   it('shows how much driving the loop keeps', async () => {
     await renderRecord();
@@ -80,6 +66,17 @@ describe('controls', () => {
     await advanceTime(services);
 
     expect(services.platform.calls.wakeLockCount).toBe(0);
+  });
+
+  it('confirms that a stopped trip is saved', async () => {
+    const services = await renderDrive();
+    await advanceTime(services, 40_000);
+
+    await pressControl('Stop recording');
+    await advanceTime(services);
+
+    expect(screen.getByText('Trip saved')).toBeOnTheScreen();
+    expect(screen.getByText('2 clips sealed')).toBeOnTheScreen();
   });
 
   it('protects from the dimmed screen', async () => {
@@ -144,6 +141,16 @@ describe('permissions', () => {
 
     expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull();
     expect(services.platform.permissions.openSettingsCount).toBe(1);
+  });
+
+  it('asks for a refused location again from the GPS pill', async () => {
+    const services = await renderRecord(({ permissions }) => {
+      permissions.statuses.location = 'denied';
+    });
+
+    await pressControl('No GPS · Allow');
+
+    expect(services.platform.permissions.statuses.location).toBe('granted');
   });
 
   it('records without location', async () => {
@@ -225,54 +232,5 @@ describe('notices', () => {
     await pressControl('Raise to 2 GB');
 
     expect(services.settings.settings$.loopCapMB.get()).toBe(2048);
-  });
-});
-
-describe('trip summary', () => {
-  it('keeps the clips when it is closed without a choice', async () => {
-    const { listProtectedIndexes } = await renderSummary([135_000]);
-
-    await pressControl('Done');
-
-    expect(screen.queryByText('1 impact on this trip')).toBeNull();
-    expect(listProtectedIndexes()).toEqual([3, 4, 5]);
-  });
-
-  it('keeps two minutes before and after', async () => {
-    const { listProtectedIndexes } = await renderSummary([135_000]);
-
-    await pressControl('Keep two minutes before and after', 'radio');
-
-    expect(listProtectedIndexes()).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
-  });
-
-  it('releases every impact in one action', async () => {
-    const { listProtectedIndexes } = await renderSummary([40_000, 135_000, 250_000]);
-
-    await pressControl('Release all');
-
-    expect(screen.getAllByText('Released')).toHaveLength(3);
-    expect(listProtectedIndexes()).toEqual([]);
-  });
-
-  it('uploads protected clips on mobile data after Upload now', async () => {
-    const { services } = await renderSummary([135_000]);
-    expect(screen.getByText('3 protected clips are not backed up yet')).toBeOnTheScreen();
-
-    await pressControl('Upload now');
-    await pressControl('Upload now');
-    await advanceTime(services, 1000);
-
-    expect(services.segments.usage$.uploadedCount.get()).toBe(3);
-    expect(screen.queryByText(/not backed up yet/)).toBeNull();
-  });
-
-  it('opens Export at the impact', async () => {
-    const { services } = await renderSummary([135_000]);
-
-    await pressControl('Share evidence');
-
-    expect(screen).toHavePathname('/export');
-    expect(services.segments.getSegment(screen.getSearchParams().segmentId).index).toBe(4);
   });
 });

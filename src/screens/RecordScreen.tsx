@@ -7,6 +7,7 @@ import { CameraBlocked } from '../components/record/CameraBlocked';
 import { DimmedScreen } from '../components/record/DimmedScreen';
 import { RecordOverlay } from '../components/record/RecordOverlay';
 import { RecordPrompts } from '../components/record/RecordPrompts';
+import { SetupNeeded } from '../components/record/SetupNeeded';
 import { TripSummarySheet } from '../components/record/TripSummarySheet';
 import { useDeviceViews } from '../hooks/useDeviceViews';
 import { useIsRecording } from '../hooks/useIsRecording';
@@ -30,6 +31,9 @@ export function RecordScreen() {
   // A recording that stops by itself must not go unnoticed behind a black screen.
   if (isDimmed && !isRecording) setIsDimmed(false);
 
+  if (!controls.hasCompletedOnboarding) return <SetupNeeded controls={controls} />;
+  const isSummaryOpen = summary !== null && isFocused && !isRecording;
+
   return (
     <View style={styles.screen}>
       {controls.cameraStatus === 'granted' || isRecording ? (
@@ -39,7 +43,11 @@ export function RecordScreen() {
             isVisible={isFocused && !isDimmed}
             style={StyleSheet.absoluteFill}
           />
-          <RecordOverlay controls={controls} notices={notices} onDim={() => setIsDimmed(true)} />
+          <RecordOverlay
+            controls={controls}
+            notices={isSummaryOpen ? [] : notices}
+            onDim={() => setIsDimmed(true)}
+          />
         </>
       ) : (
         <CameraBlocked controls={controls} />
@@ -51,9 +59,7 @@ export function RecordScreen() {
           onClose={() => setIsDimmed(false)}
         />
       )}
-      {summary && isFocused && !isRecording && (
-        <TripSummarySheet key={summary.trip.id} summary={summary} />
-      )}
+      {isSummaryOpen && <TripSummarySheet key={summary.trip.id} summary={summary} />}
       <RecordPrompts controls={controls} />
     </View>
   );

@@ -1,11 +1,9 @@
 import { useSelector } from '@legendapp/state/react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useIsRecording } from '../../hooks/useIsRecording';
 import { useServices } from '../../hooks/useServices';
-import { MIN_TOUCH_SIZE } from '../../theme';
-import { Touchable } from '../ui';
+import { ActionPill } from './ActionPill';
 import { StatusPill } from './StatusPill';
 
 const METERS_PER_FOOT = 0.3048;
@@ -36,17 +34,14 @@ export function GpsPill({ onAllowLocation }: GpsPillProps) {
   }
   if (status === 'searching') return <StatusPill icon="locate" label={t('record.gps.searching')} />;
 
-  const pill = <StatusPill icon="ban" iconColor="error" label={t('record.gps.none')} />;
   // The recorder reads its permissions when it starts, so a grant during a drive has no effect.
-  if (isRecording) return pill;
+  if (isRecording) return <StatusPill icon="ban" iconColor="error" label={t('record.gps.none')} />;
   return (
-    <Touchable aria-label={t('record.gps.allow')} onPress={onAllowLocation} style={styles.button}>
-      {pill}
-    </Touchable>
+    <ActionPill
+      icon="ban"
+      iconColor="error"
+      label={t('record.gps.allow')}
+      onPress={onAllowLocation}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin gives the pill a full touch target without making its row taller.
-  button: { minHeight: MIN_TOUCH_SIZE, marginVertical: -6, justifyContent: 'center' },
-});

@@ -46,9 +46,9 @@ export function ImpactRow({
             {formatTime(impact.t, utcOffsetMinutes)} · {formatGForce(impact.peakG)}
           </Text>
           {decision === 'release' ? (
-            <Chip icon="lock-open" label={t('record.summary.released')} />
+            <Chip icon="lock-open" label={t('record.summary.unprotected')} />
           ) : (
-            <Chip icon="lock-closed" tone="warning" label={t('record.summary.kept')} />
+            <Chip icon="lock-closed" tone="warning" label={t('record.summary.protected')} />
           )}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondaryText" />
@@ -67,9 +67,8 @@ export function ImpactRow({
               />
               <Button
                 size="small"
-                variant="tinted"
                 icon="share-outline"
-                label={t('record.summary.share')}
+                label={t('export.title')}
                 onPress={() => router.push({ pathname: '/export', params: { segmentId } })}
                 style={styles.action}
               />
@@ -79,9 +78,21 @@ export function ImpactRow({
             label={t('record.summary.decision')}
             size="small"
             options={[
-              { value: 'keep', label: t('record.summary.keep') },
-              { value: 'extend', label: t('record.summary.keepAround') },
-              { value: 'release', label: t('record.summary.release') },
+              {
+                value: 'keep',
+                label: t('record.summary.keep'),
+                description: t('record.summary.keepDetail'),
+              },
+              {
+                value: 'extend',
+                label: t('record.summary.keepAround'),
+                description: t('record.summary.keepAroundDetail'),
+              },
+              {
+                value: 'release',
+                label: t('record.summary.release'),
+                description: t('record.summary.releaseDetail'),
+              },
             ]}
             value={decision}
             onChange={onDecide}
@@ -95,7 +106,7 @@ export function ImpactRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, padding: spacing.ms },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  details: { gap: spacing.xs, paddingHorizontal: spacing.ms, paddingBottom: spacing.xs },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.ms, paddingBottom: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

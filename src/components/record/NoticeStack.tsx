@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLiveProtection } from '../../hooks/useLiveProtection';
 import type { RecordNotice } from '../../hooks/useNoticeFactory';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Touchable } from '../ui';
 import { NoticeCard } from './NoticeCard';
+import { ProtectionPills } from './ProtectionPills';
 import { StatusPill } from './StatusPill';
 
 interface NoticeStackProps {
@@ -16,6 +18,7 @@ interface NoticeStackProps {
 export function NoticeStack({ notices }: NoticeStackProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const protection = useLiveProtection();
   const hiddenCount = notices.length - 1;
   if (isExpanded && hiddenCount < 1) setIsExpanded(false);
 
@@ -27,7 +30,9 @@ export function NoticeStack({ notices }: NoticeStackProps) {
       contentContainerStyle={styles.content}
     >
       {notices.slice(0, isExpanded ? undefined : 1).map((notice) => (
-        <NoticeCard key={notice.id} notice={notice} />
+        <View key={notice.id} style={styles.notice}>
+          <NoticeCard notice={notice} />
+        </View>
       ))}
       {hiddenCount > 0 && (
         <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
@@ -39,13 +44,15 @@ export function NoticeStack({ notices }: NoticeStackProps) {
           />
         </Touchable>
       )}
+      {protection && <ProtectionPills protection={protection} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
-  content: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.sm },
+  content: { gap: spacing.sm },
+  notice: { maxWidth: 440 },
   toggle: {
     alignSelf: 'center',
     minHeight: MIN_TOUCH_SIZE,

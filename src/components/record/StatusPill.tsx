@@ -1,18 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../hooks/useTheme';
 import { type ColorName, radii, spacing, videoColors } from '../../theme';
 import { Icon, type IconName, Text } from '../ui';
 import { OVERLAY_MAX_FONT_SCALE } from './overlayMetrics';
 
-interface StatusPillProps {
+export interface StatusPillProps {
   icon: IconName;
   iconColor?: ColorName;
   label: string;
+  /** Adds the outline and chevron that mark a button. */
+  isAction?: boolean;
 }
 
-export function StatusPill({ icon, iconColor, label }: StatusPillProps) {
+export function StatusPill({ icon, iconColor, label, isAction = false }: StatusPillProps) {
+  const { colors } = useTheme();
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, isAction && [styles.action, { borderColor: colors.primaryText }]]}>
       <Icon name={icon} size={15} color={iconColor} />
       <Text
         variant="label"
@@ -22,6 +26,7 @@ export function StatusPill({ icon, iconColor, label }: StatusPillProps) {
       >
         {label}
       </Text>
+      {isAction && <Icon name="chevron-forward" size={15} color="primaryText" />}
     </View>
   );
 }
@@ -38,5 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: videoColors.panel,
   },
+  action: { borderWidth: 1, paddingRight: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -53,18 +53,18 @@ export function TripSummarySheet({ summary }: TripSummarySheetProps) {
           />
         </View>
         {stopNotices.map((notice) => (
-          <NoticeCard key={notice.id} notice={{ ...notice, action: undefined }} />
+          <NoticeCard
+            key={notice.id}
+            notice={{ ...notice, action: undefined, onDismiss: undefined }}
+          />
         ))}
-        <Text variant="label" color="secondaryText">
-          {t('record.summary.explanation')}
-        </Text>
         <BackupReminder segments={review.protectedSegments} onUploadNow={setUploadIds} />
         {impacts.length > 1 && (
           <Button
             size="small"
             variant="secondary"
             icon={isAllReleased ? 'lock-closed-outline' : 'lock-open-outline'}
-            label={t(isAllReleased ? 'record.summary.keepAll' : 'record.summary.releaseAll')}
+            label={t(isAllReleased ? 'record.summary.protectAll' : 'record.summary.unprotectAll')}
             onPress={() => review.decideImpacts(impactIds, isAllReleased ? 'keep' : 'release')}
           />
         )}
@@ -81,7 +81,7 @@ export function TripSummarySheet({ summary }: TripSummarySheetProps) {
             />
           ))}
         </Card>
-        <Button label={t('common.done')} onPress={review.dismissSummary} />
+        <Button variant="secondary" label={t('common.done')} onPress={review.dismissSummary} />
       </View>
       {/* Nested, because iOS presents a second modal only from inside the first. */}
       {uploadIds && <UploadNowDialog segmentIds={uploadIds} onClose={() => setUploadIds(null)} />}

@@ -14,7 +14,7 @@ export const record: Translation<typeof source> = {
     weak: 'GPS微弱',
     searching: 'GPS検索中…',
     none: 'GPSなし',
-    allow: 'GPSなし。位置情報を許可',
+    allow: 'GPSなし · 許可',
   },
   freeStorage: '空き {{size}}',
   loopKeeps: '{{duration}}を保持',
@@ -23,7 +23,12 @@ export const record: Translation<typeof source> = {
   start: '録画を開始',
   stop: '録画を停止',
   protect: '保護',
-  protectHint: '現在とその前後のクリップを残します',
+  protectHint: '現在とその前後のクリップを保護します',
+  protection: {
+    impactCount_other: '衝撃{{count}}回',
+    clipCount_other: '{{count}}件を保護',
+    uploadNow: '今すぐ送信 · 約{{size}}',
+  },
   camera: {
     rear: '背面',
     front: '前面',
@@ -42,6 +47,11 @@ export const record: Translation<typeof source> = {
     start: '画面を暗くする',
     end: 'タップで明るくなります',
     title: '暗い画面',
+  },
+  setup: {
+    title: 'この端末で録画する準備をしましょう',
+    body: '1分ほどで終わります。',
+    action: '録画を設定',
   },
   cameraDenied: {
     title: 'カメラへのアクセスがオフです',
@@ -63,8 +73,9 @@ export const record: Translation<typeof source> = {
     },
     protected: {
       title: '保護しました',
-      body: '現在とその前後のクリップを残します。',
+      body: '現在とその前後のクリップは上書きされません。',
     },
+    saved: '走行を保存しました',
     microphonePaused: {
       title: 'マイクが一時停止中',
       body: '通話またはほかのアプリが使用中です。映像の録画は続いています。',
@@ -121,18 +132,18 @@ export const record: Translation<typeof source> = {
     less: '折りたたむ',
   },
   summary: {
-    explanation:
-      '路面の段差でも検知されることがあります。解除しない限り、クリップは保護されたままです。',
     keep: '残す',
+    keepDetail: '衝撃時のクリップを保護したままにします',
     keepAround: '前後2分も残す',
+    keepAroundDetail: '警察によく求められる範囲まで保護します',
     release: '解除',
-    releaseAll: 'すべて解除',
-    share: '証拠を共有',
+    releaseDetail: 'ただの段差なら、保護を解除して上書きできるようにします',
     decision: '残す範囲',
-    kept: '保護中',
-    released: '解除済み',
     title_other: 'この走行で{{count}}回の衝撃',
     watch: '再生',
-    keepAll: 'すべて残す',
+    protected: '保護',
+    unprotected: '保護なし',
+    protectAll: 'すべて保護',
+    unprotectAll: 'すべて保護を解除',
   },
 };
