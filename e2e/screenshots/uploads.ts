@@ -76,3 +76,31 @@ scene('upload failures', async ({ phone, page, backend, capture }) => {
   await expect(page.getByText('Sign in again')).toBeVisible();
   await capture('sign-in-session-expired');
 });
+
+scene('uploads during a drive', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.updateSettings({ isCellularAllowedForProtected: true });
+  await phone.startRecording();
+  await phone.advanceTime(40);
+  await phone.simulateImpact(7);
+  await phone.openTab('Uploads');
+  await expect(page.getByText('Waiting for the current clip')).toBeVisible();
+  await capture('uploads-recording');
+});
+
+scene('the loop removes clips before their backup', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.openTab('Settings');
+  await phone.setControls({ network: 'none', paddingBytes: 100 * 1024 ** 2 });
+  await phone.recordDrive({ seconds: 12 * 30 - 1 });
+
+  const slider = page.getByRole('slider', { name: 'Loop storage' });
+  await slider.click({ position: { x: 4, y: 22 } });
+  await expect(page.getByText(/^Lower loop storage to/)).toBeVisible();
+  await capture('settings-lower-loop');
+
+  await page.getByRole('button', { name: 'Lower and remove clips' }).click();
+  await phone.openTab('Uploads');
+  await expect(page.getByText(/^The loop removed 2 clips/)).toBeVisible();
+  await capture('uploads-pruned-before-backup');
+});

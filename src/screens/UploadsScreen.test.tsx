@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createTestServices, TEST_CREDENTIALS } from '../../dev/fakes/createTestServices';
 import { createProblem } from '../../dev/fakes/FakeApiProblem';
-import { recordTrip } from '../../dev/fakes/recordTrip';
+import { recordTrip, startTrip } from '../../dev/fakes/recordTrip';
 import { fillField, pressControl } from '../../dev/testing/interactions';
 import { advanceTime, renderScreen } from '../../dev/testing/renderScreen';
 
@@ -41,6 +41,27 @@ it('shows the clips as uploaded once Wi-Fi returns', async () => {
 
   expect(screen.getByText('All backed up')).toBeOnTheScreen();
   expect(screen.getAllByText('Uploaded')).toHaveLength(2);
+});
+
+it('does not say All backed up while the clips of an impact are being recorded', async () => {
+  const services = await createTestServices();
+  await startTrip(services);
+  await services.platform.clock.advanceTime(40_000);
+  services.platform.recorder.simulateAcceleration(7);
+
+  await renderScreen('/uploads', { services });
+  await advanceTime(services, 1000);
+
+  expect(screen.queryByText('All backed up')).toBeNull();
+  expect(screen.getByText(/^2 protected clips are still being recorded/)).toBeOnTheScreen();
+});
+
+it('names the exception for protected clips in the network rule', async () => {
+  const services = await createTestServices({ settings: { isCellularAllowedForProtected: true } });
+
+  await renderScreen('/uploads', { services });
+
+  expect(screen.getByText('Wi-Fi only, except protected')).toBeOnTheScreen();
 });
 
 it('pauses the queue', async () => {

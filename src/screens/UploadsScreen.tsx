@@ -1,4 +1,3 @@
-import { useSelector } from '@legendapp/state/react';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +7,17 @@ import {
   ActionSheet,
   Button,
   Card,
-  Chip,
   EmptyState,
   Screen,
   SectionLabel,
   TabHeader,
 } from '../components/ui';
+import { NetworkRuleChip } from '../components/uploads/NetworkRuleChip';
 import { UploadRow } from '../components/uploads/UploadRow';
 import { UploadStatusCard } from '../components/uploads/UploadStatusCard';
 import { UploadWarnings } from '../components/uploads/UploadWarnings';
 import { useFormatters } from '../hooks/useFormatters';
-import { useServices } from '../hooks/useServices';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useUploadQueue } from '../hooks/useUploadQueue';
 import type { UploadItem } from '../services/uploads/types';
 
@@ -26,23 +25,18 @@ export function UploadsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDayAndTime } = useFormatters();
-  const isWifiOnly = useSelector(useServices().settings.settings$.isWifiOnly);
+  const isRecording = useIsRecording();
   const queue = useUploadQueue();
   const [selectedItem, setSelectedItem] = useState<UploadItem | null>(null);
   const [uploadNowIds, setUploadNowIds] = useState<string[] | null>(null);
   const { summary, queuedItems, uploadedItems } = queue;
-  const isEmpty = queuedItems.length === 0 && uploadedItems.length === 0 && !summary.isPaused;
+  const isEmpty =
+    queuedItems.length === 0 && uploadedItems.length === 0 && !summary.isPaused && !isRecording;
 
   const openPlayback = (item: UploadItem) => router.push(`/playback/${item.segmentId}`);
 
-  const networkChip = isWifiOnly ? (
-    <Chip tone="primary" icon="wifi" label={t('uploads.wifiOnly')} />
-  ) : (
-    <Chip icon="cellular" label={t('uploads.anyNetwork')} />
-  );
-
   return (
-    <Screen header={<TabHeader title={t('uploads.title')} accessory={networkChip} />}>
+    <Screen header={<TabHeader title={t('uploads.title')} accessory={<NetworkRuleChip />} />}>
       {!isEmpty && <UploadStatusCard summary={summary} />}
       <UploadWarnings
         summary={summary}

@@ -1,26 +1,17 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCountdown } from '../../hooks/useCountdown';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useServices } from '../../hooks/useServices';
-import type { UploadStatus, UploadSummary } from '../../services/uploads/types';
-import { spacing, type Tone } from '../../theme';
-import { Button, Card, type IconName, IconTile, InlineError, ProgressBar, Text } from '../ui';
+import type { UploadSummary } from '../../services/uploads/types';
+import { spacing } from '../../theme';
+import { Button, Card, InlineError, ProgressBar, Text } from '../ui';
+import { UploadRemedyButton } from './UploadRemedyButton';
+import { UploadStatusHeading } from './UploadStatusHeading';
 
-const STATUS_APPEARANCE: Record<UploadStatus, { icon: IconName; tone: Tone }> = {
-  idle: { icon: 'cloud-done-outline', tone: 'success' },
-  uploading: { icon: 'cloud-upload-outline', tone: 'primary' },
-  paused: { icon: 'pause', tone: 'neutral' },
-  sign_in_needed: { icon: 'person-circle-outline', tone: 'warning' },
-  waiting_for_network: { icon: 'cloud-offline-outline', tone: 'neutral' },
-  waiting_for_wifi: { icon: 'wifi', tone: 'primary' },
-  backup_full: { icon: 'server-outline', tone: 'error' },
-  retrying: { icon: 'time-outline', tone: 'warning' },
-  failed: { icon: 'alert-circle-outline', tone: 'error' },
-};
+const STATUSES_WITH_DETAIL = ['idle', 'recording', 'uploading', 'failed'] as const;
 
 interface UploadStatusCardProps {
   summary: UploadSummary;
@@ -28,41 +19,29 @@ interface UploadStatusCardProps {
 
 export function UploadStatusCard({ summary }: UploadStatusCardProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { uploads } = useServices();
   const { formatBytes } = useFormatters();
-  const countdown = useCountdown(summary.nextRetryAtMs);
+  const isRecording = useIsRecording();
   const command = useAsyncAction((operation: () => Promise<void>) => operation());
 
   const { status, pendingCount, failedCount, isPaused, isBackingUpNow } = summary;
-  const values = {
-    count: status === 'failed' ? failedCount : pendingCount,
-    size: formatBytes(summary.remainingBytes),
-    countdown,
-  };
-  const detailKey =
-    status === 'idle' || status === 'uploading' || status === 'failed' ? status : 'waiting';
+  const count = status === 'failed' ? failedCount : pendingCount;
+  const displayedStatus = status === 'idle' && isRecording ? 'recording' : status;
+  const detailKey = STATUSES_WITH_DETAIL.find((name) => name === displayedStatus) ?? 'waiting';
+  const size = formatBytes(summary.remainingBytes);
 
   return (
     <Card>
-      <View accessible style={styles.header}>
-        <IconTile {...STATUS_APPEARANCE[status]} />
-        <View style={styles.texts}>
-          <Text variant="subheading">{t(`uploads.status.${status}`, values)}</Text>
-          <Text variant="caption" color="secondaryText">
-            {t(`uploads.detail.${detailKey}`, values)}
-          </Text>
-        </View>
-      </View>
+      <UploadStatusHeading
+        status={displayedStatus}
+        count={count}
+        nextRetryAtMs={summary.nextRetryAtMs}
+        detail={t(`uploads.detail.${detailKey}`, { count, size })}
+      />
       {pendingCount > 0 && (
         <ProgressBar label={t('uploads.progressLabel')} fraction={summary.progress} />
       )}
-      {status === 'sign_in_needed' && (
-        <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in')} />
-      )}
-      {status === 'backup_full' && (
-        <Button label={t('uploads.freeSpace')} onPress={() => router.push('/backup-storage')} />
-      )}
+      <UploadRemedyButton status={status} />
       {(status !== 'idle' || isPaused) && (
         <View style={styles.buttons}>
           <Button
@@ -114,8 +93,6 @@ export function UploadStatusCard({ summary }: UploadStatusCardProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  texts: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.ms },
   button: { flexGrow: 1 },
 });

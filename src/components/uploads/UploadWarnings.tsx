@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveProtection } from '../../hooks/useLiveProtection';
 import { useServices } from '../../hooks/useServices';
 import type { UploadSummary } from '../../services/uploads/types';
 import { Banner } from '../ui';
@@ -17,6 +18,7 @@ export function UploadWarnings({ summary, onUploadProtected }: UploadWarningsPro
   const router = useRouter();
   const { formatBytes } = useFormatters();
   const usage = useSelector(useServices().backup.usage$);
+  const unsealedCount = useLiveProtection()?.unsealedIndexes.length ?? 0;
   const { status, protectedCount, prunedBeforeBackupCount } = summary;
   const canUploadNow = status === 'waiting_for_wifi' || status === 'paused';
 
@@ -32,6 +34,13 @@ export function UploadWarnings({ summary, onUploadProtected }: UploadWarningsPro
               ? { label: t('clips.uploadNow.action'), onPress: onUploadProtected }
               : undefined
           }
+        />
+      )}
+      {unsealedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="videocam"
+          message={t('uploads.protectedRecording', { count: unsealedCount })}
         />
       )}
       {usage?.isNearlyFull && status !== 'backup_full' && (

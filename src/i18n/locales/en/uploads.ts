@@ -1,11 +1,13 @@
 export const uploads = {
   title: 'Uploads',
   wifiOnly: 'Wi-Fi only',
+  wifiExceptProtected: 'Wi-Fi only, except protected',
   anyNetwork: 'Wi-Fi and mobile data',
   emptyTitle: 'Nothing to back up yet',
   emptyMessage: 'Clips are backed up automatically as soon as they’re sealed.',
   status: {
     idle: 'All backed up',
+    recording: 'Waiting for the current clip',
     uploading_one: 'Backing up {{count}} clip',
     uploading_other: 'Backing up {{count}} clips',
     paused: 'Paused',
@@ -18,7 +20,8 @@ export const uploads = {
     failed_other: '{{count}} clips weren’t backed up',
   },
   detail: {
-    idle: 'Nothing is waiting to upload',
+    idle: 'No clip on this phone is waiting to upload',
+    recording: 'It can be backed up once it’s sealed',
     uploading: '{{size}} left · protected clips go first',
     waiting_one: '{{count}} clip waiting · {{size}}',
     waiting_other: '{{count}} clips waiting · {{size}}',
@@ -35,6 +38,10 @@ export const uploads = {
   nearlyFull: 'Your backup is almost full: {{used}} of {{total}} used.',
   protectedWaiting_one: '{{count}} protected clip is only on this phone.',
   protectedWaiting_other: '{{count}} protected clips are only on this phone.',
+  protectedRecording_one:
+    '{{count}} protected clip is still being recorded, so it isn’t backed up yet.',
+  protectedRecording_other:
+    '{{count}} protected clips are still being recorded, so they aren’t backed up yet.',
   prunedBeforeBackup_one:
     'The loop removed {{count}} clip before it was backed up. More loop storage gives uploads more time.',
   prunedBeforeBackup_other:

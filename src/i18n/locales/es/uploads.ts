@@ -4,11 +4,13 @@ import type { uploads as source } from '../en/uploads';
 export const uploads: Translation<typeof source> = {
   title: 'Subidas',
   wifiOnly: 'Solo wifi',
+  wifiExceptProtected: 'Solo wifi, salvo protegidos',
   anyNetwork: 'Wifi y datos móviles',
   emptyTitle: 'Aún no hay nada que subir',
   emptyMessage: 'Los clips se suben automáticamente en cuanto se sellan.',
   status: {
     idle: 'Todo tiene copia',
+    recording: 'Esperando al clip actual',
     uploading_one: 'Subiendo {{count}} clip',
     uploading_other: 'Subiendo {{count}} clips',
     paused: 'En pausa',
@@ -21,7 +23,8 @@ export const uploads: Translation<typeof source> = {
     failed_other: '{{count}} clips no se pudieron subir',
   },
   detail: {
-    idle: 'No queda nada por subir',
+    idle: 'No queda nada por subir en este teléfono',
+    recording: 'Se podrá subir en cuanto se selle',
     uploading: 'Quedan {{size}} · primero los protegidos',
     waiting_one: '{{count}} clip en espera · {{size}}',
     waiting_other: '{{count}} clips en espera · {{size}}',
@@ -38,6 +41,8 @@ export const uploads: Translation<typeof source> = {
   nearlyFull: 'Tu copia de seguridad está casi llena: {{used}} de {{total}}.',
   protectedWaiting_one: '{{count}} clip protegido está solo en este teléfono.',
   protectedWaiting_other: '{{count}} clips protegidos están solo en este teléfono.',
+  protectedRecording_one: '{{count}} clip protegido aún se está grabando y no tiene copia.',
+  protectedRecording_other: '{{count}} clips protegidos aún se están grabando y no tienen copia.',
   prunedBeforeBackup_one:
     'El bucle borró {{count}} clip antes de subirlo. Con más espacio para el bucle, las subidas tienen más tiempo.',
   prunedBeforeBackup_other:

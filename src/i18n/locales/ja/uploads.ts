@@ -4,11 +4,13 @@ import type { uploads as source } from '../en/uploads';
 export const uploads: Translation<typeof source> = {
   title: 'アップロード',
   wifiOnly: 'Wi-Fiのみ',
+  wifiExceptProtected: 'Wi-Fiのみ（保護は除く）',
   anyNetwork: 'Wi-Fiとモバイル通信',
   emptyTitle: 'クリップはまだありません',
   emptyMessage: 'クリップは封印されると自動でバックアップされます。',
   status: {
     idle: 'すべてバックアップ済み',
+    recording: '録画中のクリップを待機中',
     uploading_other: '{{count}}件をバックアップ中',
     paused: '一時停止中',
     sign_in_needed: 'ログインが必要です',
@@ -19,7 +21,8 @@ export const uploads: Translation<typeof source> = {
     failed_other: '{{count}}件の送信に失敗',
   },
   detail: {
-    idle: '待機中のクリップはありません',
+    idle: 'この端末に送信待ちのクリップはありません',
+    recording: '封印されるとバックアップできます',
     uploading: '残り{{size}} · 保護クリップを優先',
     waiting_other: '{{count}}件が待機中 · {{size}}',
     failed: '理由は各クリップの下に表示されます',
@@ -34,6 +37,8 @@ export const uploads: Translation<typeof source> = {
   freeSpace: '空き容量を増やす',
   nearlyFull: 'バックアップの空きがわずかです（{{total}}中{{used}}を使用）。',
   protectedWaiting_other: '保護したクリップ{{count}}件がこの端末にしかありません。',
+  protectedRecording_other:
+    '保護クリップ{{count}}件は録画中のため、まだバックアップされていません。',
   prunedBeforeBackup_other:
     '{{count}}件のクリップがバックアップ前にループで上書きされました。ループ容量を増やすと余裕ができます。',
   queueSection: '待機中',

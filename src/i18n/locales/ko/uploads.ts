@@ -4,11 +4,13 @@ import type { uploads as source } from '../en/uploads';
 export const uploads: Translation<typeof source> = {
   title: '업로드',
   wifiOnly: 'Wi-Fi 전용',
+  wifiExceptProtected: 'Wi-Fi 전용(보호 클립 제외)',
   anyNetwork: 'Wi-Fi 및 모바일 데이터',
   emptyTitle: '아직 백업할 클립이 없습니다',
   emptyMessage: '클립은 봉인되는 대로 자동으로 백업됩니다.',
   status: {
     idle: '모두 백업됨',
+    recording: '녹화 중인 클립 대기 중',
     uploading_other: '클립 {{count}}개 백업 중',
     paused: '일시정지됨',
     sign_in_needed: '백업하려면 로그인하세요',
@@ -19,7 +21,8 @@ export const uploads: Translation<typeof source> = {
     failed_other: '클립 {{count}}개 백업 실패',
   },
   detail: {
-    idle: '업로드를 기다리는 클립이 없습니다',
+    idle: '이 휴대폰에는 업로드할 클립이 없습니다',
+    recording: '봉인되면 백업할 수 있습니다',
     uploading: '{{size}} 남음 · 보호된 클립 우선',
     waiting_other: '클립 {{count}}개 대기 중 · {{size}}',
     failed: '이유는 각 클립 아래에 표시됩니다',
@@ -34,6 +37,7 @@ export const uploads: Translation<typeof source> = {
   freeSpace: '백업 공간 확보',
   nearlyFull: '백업 공간이 거의 찼습니다. {{total}} 중 {{used}} 사용 중입니다.',
   protectedWaiting_other: '보호된 클립 {{count}}개가 이 휴대폰에만 있습니다.',
+  protectedRecording_other: '보호된 클립 {{count}}개는 아직 녹화 중이라 백업되지 않았습니다.',
   prunedBeforeBackup_other:
     '클립 {{count}}개가 백업되기 전에 자동 정리되었습니다. 반복 녹화 공간을 늘리면 업로드할 시간이 늘어납니다.',
   queueSection: '대기열',
