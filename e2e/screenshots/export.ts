@@ -35,6 +35,14 @@ scene('export offline', async ({ phone, page, capture }) => {
   await expect(page.getByText('The reviewer will see a caution')).toBeVisible();
   await capture('export-not-backed-up');
 
+  const uploadButton = page.getByRole('button', { name: /and create link$/ });
+  await uploadButton.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await capture('export-link-upload');
+  await uploadButton.click();
+  await expect(page.getByText('Waiting for network')).toBeVisible();
+  await capture('export-link-waiting');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await phone.setFreeBytes(1000);
   await page.getByRole('button', { name: /^Evidence ZIP/ }).click();
   await expect(page.getByText('Nothing was exported')).toBeVisible();

@@ -25,7 +25,7 @@ it('defaults to two minutes around the impact', async () => {
 
 it('turns the verdict green when the receipts arrive', async () => {
   const services = await openExport({ network: 'none' });
-  expect(screen.getByText('Awaiting confirmation')).toBeVisible();
+  expect(screen.getByText(/^Awaiting confirmation/)).toBeVisible();
 
   await act(async () => services.platform.network.setValue('cellular'));
   await advanceTime(services);
@@ -65,12 +65,55 @@ it('sends a link in a message that names the time and the expiry', async () => {
   );
 });
 
-it('offers the link once Upload now has backed the clips up', async () => {
+it('uploads on mobile data and creates the link in one tap', async () => {
   const services = await openExport({ network: 'cellular' });
 
-  await pressControl('Upload now');
-  await pressControl('Upload now');
+  await pressControl(/^Upload 0\.1\sMB and create link/);
   await advanceTime(services);
 
-  expect(screen.getByRole('button', { name: 'Create link' })).toBeEnabled();
+  expect(screen.getByText('Link created')).toBeOnTheScreen();
+  expect(services.segments.usage$.uploadedCount.get()).toBe(6);
+});
+
+it('tells an offline driver to get online for the confirmation', async () => {
+  await openExport({ network: 'none' });
+
+  expect(screen.getByText(/Get online so that the server can confirm/)).toBeVisible();
+});
+
+it('waits for the network and then creates the link', async () => {
+  const services = await openExport({ network: 'none' });
+  await pressControl(/and create link$/);
+  expect(screen.getByText('Waiting for network')).toBeVisible();
+
+  await act(async () => services.platform.network.setValue('cellular'));
+  await advanceTime(services);
+
+  expect(screen.getByText('Link created')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Cancel', 'button'],
+  ['Whole trip', 'radio'],
+])('uploads nothing on mobile data and creates no link after %s', async (name, role) => {
+  const services = await openExport({ network: 'none' });
+  await pressControl(/and create link$/);
+
+  await pressControl(name, role);
+  await act(async () => services.platform.network.setValue('cellular'));
+  await advanceTime(services);
+
+  expect(services.segments.usage$.uploadedCount.get()).toBe(0);
+  expect(services.api.listCalls('createShare')).toEqual([]);
+});
+
+it('gives the reason when the upload for a link fails', async () => {
+  const services = await openExport({ network: 'cellular' });
+  const [{ segmentId }] = services.uploads.listQueuedItems(1);
+  await services.platform.files.deletePath(services.segments.getSegment(segmentId).filePath);
+
+  await pressControl(/and create link$/);
+  await advanceTime(services);
+
+  expect(screen.getByText('The file is missing')).toBeVisible();
 });

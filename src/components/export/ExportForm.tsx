@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useExport } from '../../hooks/useExport';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSegmentsQuery } from '../../hooks/useSegmentsQuery';
-import type { ExportChoices } from '../../services/export/types';
+import { useShareCreation } from '../../hooks/useShareCreation';
+import type { ExportChoices, ExportScope } from '../../services/export/types';
 import { hasVideo } from '../../utils/segmentStatus';
 import { Card, ListRow, SectionLabel, SegmentedControl } from '../ui';
 import { FileExportDialog } from './FileExportDialog';
@@ -27,6 +28,13 @@ export function ExportForm({ choices }: ExportFormProps) {
   const range = choices.ranges[scope];
   const { summary, verdictQuery, fileExport, exportBundle, exportVideo } = useExport(range);
   const anchor = useSegmentsQuery((segments) => segments.getSegment(choices.anchorSegmentId));
+  const shareCreation = useShareCreation(range, summary.notBackedUpSegmentIds);
+
+  function changeScope(nextScope: ExportScope) {
+    // A pending link would cover the previous range.
+    if (nextScope !== scope) shareCreation.cancelUpload();
+    setScope(nextScope);
+  }
 
   return (
     <>
@@ -34,7 +42,7 @@ export function ExportForm({ choices }: ExportFormProps) {
         label={t('export.scope.label')}
         options={SCOPES.map((value) => ({ value, label: t(`export.scope.${value}`) }))}
         value={scope}
-        onChange={setScope}
+        onChange={changeScope}
       />
       <RangeCard summary={summary} />
       <VerdictPreview
@@ -43,7 +51,7 @@ export function ExportForm({ choices }: ExportFormProps) {
       />
 
       <SectionLabel>{t('export.link.section')}</SectionLabel>
-      <ShareLinkCard range={range} summary={summary} />
+      <ShareLinkCard summary={summary} shareCreation={shareCreation} />
 
       <SectionLabel>{t('export.file.section')}</SectionLabel>
       <Card variant="list">

@@ -1,30 +1,45 @@
-import { useSelector } from '@legendapp/state/react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
-import { useShareCreation } from '../../hooks/useShareCreation';
-import type { ExportRange, ExportSummary } from '../../services/export/types';
+import type { ShareCreation } from '../../hooks/useShareCreation';
+import type { ExportSummary } from '../../services/export/types';
 import { SHARE_EXPIRY_DAYS } from '../../services/shares/types';
 import { spacing } from '../../theme';
-import { UploadNowDialog } from '../clips/UploadNowDialog';
 import { Banner, Button, Card, InlineError, SegmentedControl, Text } from '../ui';
 import { ShareCreatedDialog } from './ShareCreatedDialog';
+import { ShareUploadProgress } from './ShareUploadProgress';
 
 interface ShareLinkCardProps {
-  range: ExportRange;
   summary: ExportSummary;
+  shareCreation: ShareCreation;
 }
 
-export function ShareLinkCard({ range, summary }: ShareLinkCardProps) {
+export function ShareLinkCard({ summary, shareCreation }: ShareLinkCardProps) {
   const { t } = useTranslation();
-  const { summary$ } = useServices().uploads;
-  const isUploading = useSelector(() => summary$.get().status === 'uploading');
-  const { expiryDays, setExpiryDays, creation, share, clearShare } = useShareCreation(range);
-  const [uploadSegmentIds, setUploadSegmentIds] = useState<string[] | null>(null);
+  const { formatBytes } = useFormatters();
+  const { uploads } = useServices();
+  const { expiryDays, setExpiryDays, creation, share, clearShare } = shareCreation;
   const { notBackedUpSegmentIds, removedFromBackupCount } = summary;
   const isAwaitingBackup = notBackedUpSegmentIds.length > 0;
+
+  if (creation.isBusy && isAwaitingBackup) {
+    return (
+      <Card>
+        <ShareUploadProgress
+          segmentIds={notBackedUpSegmentIds}
+          totalBytes={shareCreation.totalBytes}
+          onCancel={shareCreation.cancelUpload}
+        />
+      </Card>
+    );
+  }
+
+  const size = formatBytes(uploads.getRemainingBytes(notBackedUpSegmentIds));
+  const uploadError = uploads
+    .listUnfinishedItems(notBackedUpSegmentIds)
+    .find(({ state }) => state === 'failed')?.lastError;
 
   return (
     <Card>
@@ -49,31 +64,28 @@ export function ShareLinkCard({ range, summary }: ShareLinkCardProps) {
           message={t('export.link.removed', { count: removedFromBackupCount })}
         />
       )}
-      {isAwaitingBackup && (
+      {uploadError ? (
         <Banner
-          icon="cloud-upload-outline"
-          title={isUploading ? t('clips.upload.uploading') : undefined}
-          message={t('export.link.notBackedUp', { count: notBackedUpSegmentIds.length })}
-        />
-      )}
-      <InlineError message={creation.errorMessage} />
-      {isAwaitingBackup ? (
-        <Button
-          icon="cloud-upload-outline"
-          label={t('clips.uploadNow.action')}
-          onPress={() => setUploadSegmentIds(notBackedUpSegmentIds)}
+          tone="error"
+          title={t('clips.upload.failed')}
+          message={t(`uploads.itemErrors.${uploadError}`)}
         />
       ) : (
-        <Button
-          icon="link"
-          label={t('export.link.create')}
-          isBusy={creation.isBusy}
-          isDisabled={summary.videoCount === removedFromBackupCount}
-          onPress={creation.run}
-        />
+        <InlineError message={creation.errorMessage} />
       )}
-      {uploadSegmentIds && (
-        <UploadNowDialog segmentIds={uploadSegmentIds} onClose={() => setUploadSegmentIds(null)} />
+      <Button
+        icon="link"
+        label={
+          isAwaitingBackup ? t('export.link.uploadAndCreate', { size }) : t('export.link.create')
+        }
+        isBusy={creation.isBusy}
+        isDisabled={summary.videoCount === removedFromBackupCount}
+        onPress={creation.run}
+      />
+      {isAwaitingBackup && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('export.link.notBackedUp', { count: notBackedUpSegmentIds.length })}
+        </Text>
       )}
       {share && <ShareCreatedDialog share={share} onClose={clearShare} />}
     </Card>

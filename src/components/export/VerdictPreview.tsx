@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Verdict, VerificationResult } from '../../evidence';
 import type { AsyncQuery } from '../../hooks/useAsyncQuery';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useServices } from '../../hooks/useServices';
 import type { Tone } from '../../theme';
 import { listVerdictCauses } from '../../utils/verificationText';
 import { Banner } from '../ui';
@@ -15,6 +17,8 @@ interface VerdictPreviewProps {
 
 export function VerdictPreview({ query, onOpenDetails }: VerdictPreviewProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { segments } = useServices();
   const { result, progress } = query;
 
   if (query.status === 'failed') {
@@ -38,11 +42,15 @@ export function VerdictPreview({ query, onOpenDetails }: VerdictPreviewProps) {
     );
   }
   const isPass = result.verdict === 'pass';
+  const causes = listVerdictCauses(result, t, segments);
+  if (isOffline && ['none', 'unverified'].includes(result.receiptStatus)) {
+    causes.push(t('export.verdict.offline'));
+  }
   return (
     <Banner
       tone={TONES[result.verdict]}
       title={t(`export.verdict.${result.verdict}`)}
-      message={isPass ? t('verify.receipt.valid.title') : listVerdictCauses(result, t).join('\n')}
+      message={isPass ? t('verify.receipt.valid.title') : causes.join('\n')}
       action={isPass ? undefined : { label: t('export.verdict.details'), onPress: onOpenDetails }}
     />
   );

@@ -16,15 +16,19 @@ export const exportScreen: Translation<typeof source> = {
     fail: '相手には検証失敗と表示されます',
     withoutVideo_other: '{{count}}件のクリップに動画がありません',
     gpsWithheld: '一部のGPS位置が残っていません',
+    offline: 'サーバーがクリップを確認できるよう、インターネットに接続してください。',
     details: '詳細を見る',
   },
   link: {
-    section: 'リンクで共有',
+    section: 'リンクを送る',
     body: '保険会社や警察が、アプリもアカウントもなしで再生・検証できます。',
     expiry: 'リンクの有効期間',
     days_other: '{{count}}日',
     create: 'リンクを作成',
-    notBackedUp_other: 'リンクで見せるには、先に{{count}}件のクリップのバックアップが必要です。',
+    uploadAndCreate: '{{size}}を送信してリンクを作成',
+    waiting: 'この画面のままお待ちください。送信が終わるとリンクを作成します。',
+    notBackedUp_other:
+      '先に{{count}}件をバックアップします。Wi-Fiがなければモバイル通信を使います。',
     removed_other: '{{count}}件のクリップはバックアップから削除されたため、ZIPにのみ含まれます。',
     created: 'リンクを作成しました',
     createdBody:

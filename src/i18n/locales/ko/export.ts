@@ -16,15 +16,19 @@ export const exportScreen: Translation<typeof source> = {
     fail: '검토자에게 검증 실패로 표시됩니다',
     withoutVideo_other: '클립 {{count}}개에 영상이 없습니다',
     gpsWithheld: '일부 GPS 위치가 남아 있지 않습니다',
+    offline: '서버가 클립을 확인할 수 있도록 인터넷에 연결하세요.',
     details: '자세히 보기',
   },
   link: {
-    section: '링크 공유',
+    section: '링크 보내기',
     body: '보험사나 경찰이 앱이나 계정 없이 보고 검증할 수 있습니다.',
     expiry: '링크 유효 기간',
     days_other: '{{count}}일',
     create: '링크 만들기',
-    notBackedUp_other: '링크로 보여 주려면 클립 {{count}}개를 먼저 백업해야 합니다.',
+    uploadAndCreate: '{{size}} 업로드 후 링크 생성',
+    waiting: '이 화면에서 기다려 주세요. 업로드가 끝나면 링크가 만들어집니다.',
+    notBackedUp_other:
+      '클립 {{count}}개를 먼저 백업합니다. Wi-Fi가 없으면 모바일 데이터를 사용합니다.',
     removed_other: '클립 {{count}}개는 백업에서 삭제되어 ZIP에만 포함됩니다.',
     created: '링크를 만들었습니다',
     createdBody:
