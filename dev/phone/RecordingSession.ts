@@ -51,7 +51,9 @@ export class RecordingSession {
 
   start(): Promise<void> {
     const { clock, controls, status } = this.hardware;
-    const handleChange = () => void this.runStep(() => this.applyConditions());
+    // As a task, so that a fast clock cannot run past the change while the open file is closing.
+    const handleChange = () =>
+      void clock.scheduleTask(() => this.runStep(() => this.applyConditions()), 0);
     this.subscriptions = [
       controls.subscribe(handleChange),
       status.createMonitor('appState').subscribe(handleChange),
