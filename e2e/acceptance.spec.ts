@@ -113,7 +113,7 @@ test('6. Impact protection: 3 g protects three clips', async ({ phone, page }) =
   await pressButton(page, 'Done');
   await phone.openTab('Clips');
   await page.getByRole('radio', { name: 'Protected' }).click();
-  await expect(getClipRows(page)).toHaveText([/Impact/, /Impact/, /Impact/]);
+  await expect(getClipRows(page)).toHaveText([/After impact/, /Impact 3.0\sg/, /Before impact/]);
 });
 
 test('7. Offline resume: clips queued offline upload when the network returns', async ({

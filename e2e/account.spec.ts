@@ -59,14 +59,9 @@ test('a new phone restores, plays and verifies a backed-up trip', async ({ phone
   await signIn(page, credentials);
 
   await phone.openTab('Clips');
-  await expect(getClipRows(page)).toHaveText([/Backup only/]);
+  await expect(getClipRows(page)).toHaveText([/In your backup/]);
   await getClipRows(page).click();
   await pressButton(page, /^Download/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Download/ })
-    .click();
-  await pressButton(page, 'Play');
   expect(await waitUntilPlaying(page)).toBeCloseTo(20, 1);
   await pressButton(page, 'Back');
   await runTripAction(phone, 'Verify trip');

@@ -39,5 +39,5 @@ test('the test login has three trips on a new phone', async ({ page, backend }) 
 
   await phone.openTab('Clips');
   await expect(page.getByRole('button', { name: /^Actions for the trip/ })).toHaveCount(3);
-  await expect(getClipRows(page).filter({ hasText: 'Impact' })).toHaveCount(3);
+  await expect(getClipRows(page).filter({ hasText: /impact/i })).toHaveCount(3);
 });

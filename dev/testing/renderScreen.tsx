@@ -1,7 +1,7 @@
-import { afterEach } from '@jest/globals';
+import { afterEach, jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { AppProviders } from '../../src/contexts/AppProviders';
 import type { DeviceViews } from '../../src/types/deviceViews';
@@ -12,6 +12,9 @@ const DEFAULT_VIEWS: DeviceViews = {
   VideoPlayer: () => <View testID="video-player" />,
   RouteMap: null,
 };
+
+// jest-expo's ImageLoader mock takes a callback, but React Native expects it to return a promise.
+jest.spyOn(Image, 'getSize').mockImplementation((uri, onSize) => onSize(1920, 1080));
 
 const renderedServices = new Set<TestServices>();
 

@@ -1,5 +1,6 @@
 import { pressButton, waitForText } from '../support/pageActions';
 import { expect, scene } from '../support/scene';
+import { waitUntilPlaying } from '../support/screens';
 
 const MB = 2 ** 20;
 
@@ -9,7 +10,12 @@ scene('clips: empty', async ({ phone, page, capture }) => {
   await waitForText(page, /No recordings yet/);
   await capture('clips-empty');
 
-  await phone.recordDrive({ seconds: 10 });
+  await page.evaluate(() => window.simulator.services.recording.startRecording());
+  await waitForText(page, 'Recording your first clip');
+  await capture('clips-empty-recording');
+
+  await phone.advanceTime(10);
+  await page.evaluate(() => window.simulator.services.recording.stopRecording());
   await phone.waitUntilBackedUp();
   await page.getByRole('radio', { name: 'Protected' }).click();
   await capture('clips-empty-protected');
@@ -66,6 +72,25 @@ scene('clips: trips and menus', async ({ phone, page, capture }) => {
   await pressButton(page, 'Delete from this phone');
   await waitForText(page, 'Deleting…');
   await capture('clips-deleting');
+});
+
+scene('clips: deleting a shared clip', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  const [first] = await phone.recordDrive({
+    seconds: 20,
+    impacts: [{ atSeconds: 10, peakG: 3.4 }],
+  });
+  await phone.waitUntilBackedUp();
+  await page.evaluate(
+    (tripId) =>
+      window.simulator.services.shares.createShare({ tripId, firstIndex: 0, lastIndex: 0 }, 7),
+    first?.tripId ?? '',
+  );
+  await phone.navigate(`/playback/${first?.id}`);
+  await waitUntilPlaying(page);
+  await pressButton(page, 'Delete');
+  await waitForText(page, /^A link that you shared/);
+  await capture('clips-delete-shared');
 });
 
 scene('clips: row states', async ({ phone, page, capture }) => {

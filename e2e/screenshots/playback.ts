@@ -34,8 +34,18 @@ scene('playback', async ({ phone, page, capture }) => {
 
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Delete from this phone', exact: true }).click();
-  await expect(page.getByText('This clip is only in your backup.')).toBeVisible();
+  await expect(page.getByText('This clip is in your backup.')).toBeVisible();
   await capture('playback-backup-only');
+});
+
+scene('playback of a portrait video', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.setControls({ orientation: 'portrait' });
+  const [first] = await phone.recordDrive({ seconds: 45 });
+  await phone.navigate(`/playback/${first?.id}`);
+  await pauseAt(page, 0.5);
+  await expect(page.getByTestId('video-stage')).toHaveCSS('height', '439px');
+  await capture('playback-portrait');
 });
 
 scene('playback without GPS or a file', async ({ phone, page, capture }) => {

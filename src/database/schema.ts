@@ -9,12 +9,16 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { GpsSample, Receipt, SegmentStatus } from '../evidence';
+import type { GpsSample, ManifestSegment, Receipt, SegmentStatus } from '../evidence';
 import type { CameraFacing, ProtectReason, VideoExtension } from '../types/domain';
 
 // Every time is text in the evidence format (`formatEvidenceTime`), which sorts chronologically.
 
-export type SegmentState = 'sealed' | 'pruned' | 'deleted' | 'missing';
+/**
+ * The `remote` states mark a segment that another installation recorded and whose file this phone
+ * never had: `remote` was found in the backup, `remote_unsent` was not.
+ */
+export type SegmentState = ManifestSegment['state'] | 'remote' | 'remote_unsent';
 export type UploadState = 'none' | 'queued' | 'uploading' | 'uploaded' | 'failed';
 /** `extend` protects two minutes before and after the impact. */
 export type ImpactDecision = 'keep' | 'extend' | 'release';

@@ -61,6 +61,11 @@ export function usePlayback(initialSegment: Segment) {
     setIsPlayRequested(!isPlaying);
   }
 
+  function playRestoredSegment() {
+    setUnplayableSegmentId(null);
+    setIsPlayRequested(true);
+  }
+
   function advanceSegment() {
     const nextSegment = findNextVideoSegment(segments, segment.index);
     if (nextSegment) return seekSegment(nextSegment);
@@ -89,6 +94,6 @@ export function usePlayback(initialSegment: Segment) {
     reportPosition: (positionMs: number) =>
       timeMs$.set(Math.min(range.startMs + positionMs, range.endMs)),
     reportUnplayable: () => setUnplayableSegmentId(segment.id),
-    clearUnplayable: () => setUnplayableSegmentId(null),
+    playRestoredSegment,
   };
 }

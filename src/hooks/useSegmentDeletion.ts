@@ -19,7 +19,7 @@ export function useSegmentDeletion(selection: SegmentSelection) {
         (segment) => segment.state === 'sealed' && segment.uploadState !== 'uploaded',
       ).length,
       hasLocalData: targets.some((segment) => segment.state !== 'deleted'),
-      hasBackup: targets.some((segment) => segment.uploadState === 'uploaded'),
+      backedUpSegments: targets.filter((segment) => segment.uploadState === 'uploaded'),
     };
   });
 

@@ -7,10 +7,10 @@ import { pressControl } from '../../dev/testing/interactions';
 import { advanceTime, renderScreen } from '../../dev/testing/renderScreen';
 
 /** Records one trip with segments at 08:00:00, 08:00:30 and 08:01:00. */
-async function renderClips({ network = 'wifi', prepare = () => {} } = {}) {
+async function renderClips({ network = 'wifi', impactTimesMs = [], prepare = () => {} } = {}) {
   const services = await createTestServices();
   services.platform.network.setValue(network);
-  const trip = await recordTrip(services, 75_000);
+  const trip = await recordTrip(services, 75_000, { impactTimesMs });
   await services.platform.clock.advanceTime(1000);
   await prepare(services, trip);
   await renderScreen('/clips', { services });
@@ -43,6 +43,31 @@ describe('list', () => {
     await pressControl('Go to Record');
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('says that the first clip is being recorded', async () => {
+    const services = await createTestServices();
+    await startTrip(services);
+
+    await renderScreen('/clips', { services });
+
+    expect(screen.getByText('Recording your first clip')).toBeOnTheScreen();
+  });
+
+  it('tells the clip of an impact from its neighbours', async () => {
+    await renderClips({ impactTimesMs: [40_000] });
+
+    expect(getRow('08:00:00').getByText('Before impact')).toBeOnTheScreen();
+    expect(getRow('08:00:30').getByText('Impact 3.0 g')).toBeOnTheScreen();
+    expect(getRow('08:01:00').getByText('After impact')).toBeOnTheScreen();
+  });
+
+  it('names the impact and its time on a collapsed trip', async () => {
+    await renderClips({ impactTimesMs: [40_000] });
+
+    await pressControl(/^Today, 08:00/);
+
+    expect(screen.getByText('Impact 3.0 g · 08:00:40')).toBeOnTheScreen();
   });
 
   it('lists a trip with its clips, newest first', async () => {
@@ -145,6 +170,33 @@ describe('clip menu', () => {
     expect(screen.getByText('There is no backup, so this can’t be undone.')).toBeOnTheScreen();
   });
 
+  it.each(['wifi', 'none'])(
+    'warns before deleting a shared clip on network %s',
+    async (network) => {
+      await renderClips({
+        prepare: async (services, { tripId }) => {
+          await services.shares.createShare({ tripId, firstIndex: 1, lastIndex: 2 }, 7);
+          services.platform.network.setValue(network);
+        },
+      });
+
+      await chooseClipOption('08:00:30', 'Delete');
+
+      expect(screen.getByText(/^A link that you shared shows this footage/)).toBeOnTheScreen();
+    },
+  );
+
+  it('does not mention a link that shows other clips', async () => {
+    await renderClips({
+      prepare: (services, { tripId }) =>
+        services.shares.createShare({ tripId, firstIndex: 1, lastIndex: 2 }, 7),
+    });
+
+    await chooseClipOption('08:00:00', 'Delete');
+
+    expect(screen.queryByText(/link/)).toBeNull();
+  });
+
   it('keeps the backup of a clip deleted from this phone', async () => {
     const { services } = await renderClips();
 
@@ -153,7 +205,7 @@ describe('clip menu', () => {
     await advanceTime(services);
 
     expect(getRow('08:00:30').getByText('Deleted')).toBeOnTheScreen();
-    expect(getRow('08:00:30').getByText('Backup only')).toBeOnTheScreen();
+    expect(getRow('08:00:30').getByText('In your backup')).toBeOnTheScreen();
   });
 
   it('restores a clip from the backup and protects it', async () => {
@@ -166,7 +218,7 @@ describe('clip menu', () => {
     await pressControl(/^Download/);
     await advanceTime(services, 1000);
 
-    expect(getRow('08:00:30').queryByText('Backup only')).toBeNull();
+    expect(getRow('08:00:30').queryByText('In your backup')).toBeNull();
     expect(getRow('08:00:30').getByText('Protected')).toBeOnTheScreen();
   });
 
@@ -210,7 +262,7 @@ describe('trip menu', () => {
     await advanceTime(services, 1000);
 
     expect(screen.getAllByText('Deleted')).toHaveLength(3);
-    expect(screen.queryByText('Backup only')).toBeNull();
+    expect(screen.queryByText('In your backup')).toBeNull();
   });
 
   it.each([

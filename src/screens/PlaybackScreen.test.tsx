@@ -1,7 +1,7 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { createTestServices } from '../../dev/fakes/createTestServices';
 import { recordTrip } from '../../dev/fakes/recordTrip';
@@ -141,17 +141,26 @@ it('protects two minutes before and after the segment', async () => {
   expect(trip.map(({ protectReason }) => protectReason)).toEqual(['manual', 'manual', 'manual']);
 });
 
-it('downloads and plays a segment that is only in the backup', async () => {
+it('downloads and plays a segment that is only in the backup, with one press', async () => {
   const { services } = await openPlayback();
   await pressControl('Delete');
   await pressControl('Delete from this phone');
   await advanceTime(services);
 
   await pressControl(/^Download/);
-  await pressControl(/^Download/);
   await advanceTime(services);
 
-  expect(screen.getByTestId('video-player')).toBeOnTheScreen();
+  expect(getPlayer().isPlaying).toBe(true);
+});
+
+it('keeps the taller stage of a portrait video for the whole trip', async () => {
+  jest.mocked(Image.getSize).mockImplementationOnce((uri, onSize) => onSize(1080, 1920));
+  await openPlayback();
+  expect(screen.getByTestId('video-stage')).toHaveStyle({ height: 694 });
+
+  await pressControl('Next clip');
+
+  expect(screen.getByTestId('video-stage')).toHaveStyle({ height: 694 });
 });
 
 it('offers a way back for an unknown segment', async () => {

@@ -1,8 +1,16 @@
 import type { Segment, SegmentFilter, SegmentsService, Trip } from '../services/segments/types';
+import { findImpactRelation, type ImpactRelation } from './impactRelation';
 
 export type ClipListItem =
   | { type: 'trip'; key: string; trip: Trip; isExpanded: boolean }
-  | { type: 'segment'; key: string; trip: Trip; segment: Segment; isLastOfTrip: boolean };
+  | {
+      type: 'segment';
+      key: string;
+      trip: Trip;
+      segment: Segment;
+      impactRelation?: ImpactRelation;
+      isLastOfTrip: boolean;
+    };
 
 interface ClipListQuery {
   filter: SegmentFilter;
@@ -13,7 +21,7 @@ interface ClipListQuery {
 
 /** Flattens trips and their segments into one list, so that a long trip is virtualized too. */
 export function listClipItems(
-  segments: Pick<SegmentsService, 'listTrips' | 'listSegments'>,
+  segments: Pick<SegmentsService, 'listTrips' | 'listSegments' | 'listImpacts'>,
   { filter, itemLimit, isTripExpanded }: ClipListQuery,
 ): ClipListItem[] {
   const items: ClipListItem[] = [];
@@ -25,9 +33,11 @@ export function listClipItems(
 
     // The row past the limit tells whether the last listed segment ends its trip.
     const rows = segments.listSegments(trip.id, filter, { limit: itemLimit - items.length + 1 });
+    const impacts = trip.protectedCount > 0 ? segments.listImpacts(trip.id) : [];
     rows.forEach((segment, index) => {
       const isLastOfTrip = index === rows.length - 1;
-      items.push({ type: 'segment', key: segment.id, trip, segment, isLastOfTrip });
+      const impactRelation = findImpactRelation(segment, impacts);
+      items.push({ type: 'segment', key: segment.id, trip, segment, impactRelation, isLastOfTrip });
     });
   }
   return items.slice(0, itemLimit);

@@ -1,12 +1,30 @@
-import type { SegmentStatus } from '../evidence';
+import type { ManifestSegment, SegmentStatus } from '../evidence';
 import type { Segment } from '../services/segments/types';
 
-/** The result of the last verification, or `sealed` until one has run. */
-export type ChainStatus = SegmentStatus | 'sealed';
+/** A verification's result, or where the video of another installation's segment is. */
+export type VerifiedStatus = SegmentStatus | 'inBackup' | 'notBackedUp';
 
-export function getChainStatus(segment: Pick<Segment, 'state' | 'verifiedStatus'>): ChainStatus {
+/** `sealed` until a verification has run. */
+export type ChainStatus = VerifiedStatus | 'sealed';
+
+export function isRemoteState(state: Segment['state']) {
+  return state === 'remote' || state === 'remote_unsent';
+}
+
+/** The evidence format has no remote states: to a reviewer, such a segment has no video. */
+export function getManifestState(state: Segment['state']): ManifestSegment['state'] {
+  if (state === 'remote') return 'pruned';
+  return state === 'remote_unsent' ? 'missing' : state;
+}
+
+export function getChainStatus(
+  segment: Pick<Segment, 'state' | 'verifiedStatus' | 'uploadState'>,
+): ChainStatus {
   // A tombstone whose link failed verification must not look like ordinary housekeeping.
   if (segment.verifiedStatus === 'modified') return 'modified';
+  if (isRemoteState(segment.state)) {
+    return segment.uploadState === 'uploaded' ? 'inBackup' : 'notBackedUp';
+  }
   return segment.state === 'sealed' ? (segment.verifiedStatus ?? 'sealed') : segment.state;
 }
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ReceiptStatus, VerificationResult } from '../evidence';
+import type { SegmentsService } from '../services/segments/types';
 import type { VerificationReport } from '../services/verification/types';
 import type { Formatters } from './formatters';
 
@@ -29,7 +30,7 @@ const RECEIPT_OUTCOMES: Record<ReceiptStatus, CheckOutcome> = {
 
 /** The sentence under the status word. */
 export function describeReport(report: VerificationReport, t: TFunction): string {
-  const { status, statusCounts, isChainHeadMissing } = report;
+  const { displayStatus: status, statusCounts, isChainHeadMissing } = report;
   if (status !== 'modified' && status !== 'missing') {
     return t(`verify.summary.${status}`, { count: statusCounts[status] });
   }
@@ -125,12 +126,21 @@ export function describeChecks(report: VerificationReport, context: TextContext)
 }
 
 /** What keeps a reviewer's verdict from being green, one line for each cause. */
-export function listVerdictCauses(result: VerificationResult, t: TFunction): string[] {
+export function listVerdictCauses(
+  result: VerificationResult,
+  t: TFunction,
+  library: Pick<SegmentsService, 'getSegment'>,
+): string[] {
   const { segments, receiptStatus, warnings } = result;
   const modifiedCount = segments.filter(({ status }) => status === 'modified').length;
-  const absentCount = segments.filter(({ status }) => status !== 'intact').length - modifiedCount;
+  const notBackedUpCount = segments.filter(
+    ({ id, status }) => status === 'missing' && library.getSegment(id)?.state === 'remote_unsent',
+  ).length;
+  const absentCount =
+    segments.filter(({ status }) => status !== 'intact').length - modifiedCount - notBackedUpCount;
   return [
     modifiedCount > 0 && t('verify.files.modified', { count: modifiedCount }),
+    notBackedUpCount > 0 && t('verify.summary.notBackedUp', { count: notBackedUpCount }),
     absentCount > 0 && t('export.verdict.withoutVideo', { count: absentCount }),
     receiptStatus !== 'valid' && t(`verify.receipt.${receiptStatus}.title`),
     warnings.includes('gps_withheld') && t('export.verdict.gpsWithheld'),

@@ -50,6 +50,7 @@ export function ClipList({
       ) : (
         <SegmentRow
           segment={item.segment}
+          impactRelation={item.impactRelation}
           utcOffsetMinutes={item.trip.utcOffsetMinutes}
           isLast={item.isLastOfTrip}
           isNarrow={isNarrow}

@@ -2,6 +2,7 @@ import { useSelector } from '@legendapp/state/react';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useIsRecording } from '../../hooks/useIsRecording';
 import { useServices } from '../../hooks/useServices';
 import type { SegmentFilter } from '../../services/segments/types';
 import { EmptyState, Spinner } from '../ui';
@@ -16,6 +17,7 @@ export function ClipsEmptyState({ filter, onShowAll }: ClipsEmptyStateProps) {
   const router = useRouter();
   const { backup } = useServices();
   const importStatus = useSelector(() => backup.importState$.get().status);
+  const isRecording = useIsRecording();
 
   if (filter !== 'all') {
     return (
@@ -25,6 +27,16 @@ export function ClipsEmptyState({ filter, onShowAll }: ClipsEmptyStateProps) {
         title={t(`clips.empty.${filter}.title`)}
         message={t(`clips.empty.${filter}.body`)}
         action={{ label: t('clips.empty.showAll'), variant: 'tinted', onPress: onShowAll }}
+      />
+    );
+  }
+
+  if (isRecording) {
+    return (
+      <EmptyState
+        icon="videocam-outline"
+        title={t('clips.empty.recording.title')}
+        message={t('clips.empty.recording.body')}
       />
     );
   }

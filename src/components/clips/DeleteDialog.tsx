@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSegmentDeletion } from '../../hooks/useSegmentDeletion';
+import { useShareCount } from '../../hooks/useShareCount';
 import type { SegmentSelection } from '../../services/segments/types';
 import { Banner, type ButtonProps, Dialog, ProgressBar, Text } from '../ui';
 
@@ -16,8 +17,10 @@ interface DeleteDialogProps {
 export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { segmentCount, protectedCount, onlyCopyCount, hasLocalData, hasBackup, deletion } =
+  const { segmentCount, protectedCount, onlyCopyCount, hasLocalData, backedUpSegments, deletion } =
     useSegmentDeletion(selection);
+  const hasBackup = backedUpSegments.length > 0;
+  const { shareCount, isUnconfirmed } = useShareCount(backedUpSegments);
 
   if (deletion.isBusy) {
     const { completed, total } = deletion.progress ?? { completed: 0, total: segmentCount };
@@ -61,6 +64,13 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
       actions={actions}
       onClose={onClose}
     >
+      {shareCount > 0 && (
+        <Banner
+          tone="error"
+          icon="link"
+          message={t('clips.delete.shared', { count: shareCount })}
+        />
+      )}
       {protectedCount > 0 && (
         <Banner
           tone="warning"
@@ -77,6 +87,11 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
           {hasBackup
             ? t('clips.delete.someOnlyCopy', { count: onlyCopyCount })
             : t('clips.delete.onlyCopy')}
+        </Text>
+      )}
+      {shareCount === 0 && isUnconfirmed && (
+        <Text variant="label" color="secondaryText">
+          {t('clips.delete.sharesUnknown')}
         </Text>
       )}
       {hasBackup && isOffline && (

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancellableOperation } from '../../hooks/useCancellableOperation';
@@ -8,13 +9,20 @@ import { Dialog, ProgressBar } from '../ui';
 
 interface RestoreDialogProps {
   segments: readonly Pick<Segment, 'id' | 'sizeBytes'>[];
+  /** Starts without asking, for a caller whose own button has shown the size. */
+  isConfirmed?: boolean;
   onClose: () => void;
   /** Called after `onClose`, once every segment is restored. */
   onRestored?: () => void;
 }
 
 /** Shows the size, then downloads with progress. It is open while mounted; closing it cancels. */
-export function RestoreDialog({ segments, onClose, onRestored }: RestoreDialogProps) {
+export function RestoreDialog({
+  segments,
+  isConfirmed = false,
+  onClose,
+  onRestored,
+}: RestoreDialogProps) {
   const { t } = useTranslation();
   const { backup, platform } = useServices();
   const { formatBytes } = useFormatters();
@@ -27,6 +35,11 @@ export function RestoreDialog({ segments, onClose, onRestored }: RestoreDialogPr
     onClose();
     onRestored?.();
   });
+
+  const startRestore = useEffectEvent(restore.run);
+  useEffect(() => {
+    if (isConfirmed) void startRestore();
+  }, [isConfirmed]);
 
   const totalBytes = segments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   const title = t('clips.restore.title', { count: segments.length });

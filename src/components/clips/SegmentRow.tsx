@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Segment } from '../../services/segments/types';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { getChainStatus, isBackupOnly } from '../../utils/segmentStatus';
-import { CardSlice, Chip, Text, Touchable } from '../ui';
+import type { ImpactRelation } from '../../utils/impactRelation';
+import { getChainStatus, isBackupOnly, isRemoteState } from '../../utils/segmentStatus';
+import { CardSlice, Text, Touchable } from '../ui';
 import { CHAIN_STATUS_APPEARANCE } from './chainStatusAppearance';
 import { ChainStatusChip } from './ChainStatusChip';
 import { ProtectionChip } from './ProtectionChip';
@@ -15,6 +16,7 @@ import { UploadStateIcon } from './UploadStateIcon';
 
 interface SegmentRowProps {
   segment: Segment;
+  impactRelation: ImpactRelation | undefined;
   utcOffsetMinutes: number;
   isLast: boolean;
   isNarrow: boolean;
@@ -24,6 +26,7 @@ interface SegmentRowProps {
 
 export function SegmentRow({
   segment,
+  impactRelation,
   utcOffsetMinutes,
   isLast,
   isNarrow,
@@ -35,8 +38,9 @@ export function SegmentRow({
   const time = formatTime(segment.startedAt, utcOffsetMinutes);
   const status = getChainStatus(segment);
   const placeholderIcon =
-    segment.state === 'sealed' ? undefined : CHAIN_STATUS_APPEARANCE[segment.state].icon;
-  const uploadIcon = <UploadStateIcon state={segment.uploadState} />;
+    segment.state === 'sealed' ? undefined : CHAIN_STATUS_APPEARANCE[status].icon;
+  // A remote segment's status already says where its video is.
+  const isRemote = isRemoteState(segment.state);
 
   return (
     <CardSlice isFirst={false} isLast={isLast}>
@@ -54,15 +58,18 @@ export function SegmentRow({
             <Text variant="caption" color="secondaryText">
               {formatTimer(Math.round(segment.durationMs / 1000) * 1000)}
             </Text>
-            {isNarrow && <View style={styles.inlineIcon}>{uploadIcon}</View>}
+            {!isRemote && (
+              <View style={styles.uploadIcon}>
+                <UploadStateIcon state={segment.uploadState} />
+              </View>
+            )}
           </View>
           <View style={styles.line}>
             <ChainStatusChip status={status} />
-            <ProtectionChip reason={segment.protectReason} />
-            {isBackupOnly(segment) && <Chip tone="primary" label={t('clips.backupOnly')} />}
+            <ProtectionChip reason={segment.protectReason} impactRelation={impactRelation} />
+            {isBackupOnly(segment) && !isRemote && <ChainStatusChip status="inBackup" />}
           </View>
         </View>
-        {!isNarrow && uploadIcon}
       </Touchable>
       <RowMenuButton
         label={t('clips.clip.menu', { time })}
@@ -83,6 +90,6 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  inlineIcon: { marginLeft: 'auto' },
+  uploadIcon: { marginLeft: 'auto' },
   menu: { top: 0, bottom: 0 },
 });

@@ -6,6 +6,7 @@ import { useSegmentsQuery } from '../../hooks/useSegmentsQuery';
 import { useTripFacts } from '../../hooks/useTripFacts';
 import type { StripCell, Trip } from '../../services/segments/types';
 import { type ColorName, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { listProtectingImpacts } from '../../utils/impactRelation';
 import { getChainStatus } from '../../utils/segmentStatus';
 import { CardSlice, Chip, Icon, Text, Touchable } from '../ui';
 import { BackupReminder } from './BackupReminder';
@@ -27,7 +28,7 @@ function getCellColor(cell: StripCell): ColorName {
   const status = getChainStatus(cell);
   if (status === 'modified' || status === 'missing') return 'error';
   if (cell.isProtected) return 'warning';
-  return cell.state === 'sealed' ? 'indicator' : 'outlineStrong';
+  return cell.state === 'sealed' || status === 'inBackup' ? 'indicator' : 'outlineStrong';
 }
 
 export function TripHeader({
@@ -39,12 +40,18 @@ export function TripHeader({
   onUploadNow,
 }: TripHeaderProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDayAndTime, formatGForce, formatTime } = useFormatters();
   const facts = useTripFacts(trip);
   const cells = useSegmentsQuery((segments) => segments.getTripStrip(trip.id));
   const protectedSegments = useSegmentsQuery((segments) =>
     trip.protectedCount > 0 ? segments.listSegments(trip.id, 'protected') : [],
   );
+  const impacts = useSegmentsQuery((segments) =>
+    trip.protectedCount > 0
+      ? listProtectingImpacts(segments.listImpacts(trip.id), protectedSegments)
+      : [],
+  );
+  const [strongestImpact] = impacts;
 
   const time = formatDayAndTime(trip.startedAt, trip.utcOffsetMinutes);
   const isRecording = trip.endedAt === null;
@@ -52,6 +59,7 @@ export function TripHeader({
   const problem = (['modified', 'missing'] as const).find(
     (status) => !isExpanded && cells.some((cell) => getChainStatus(cell) === status),
   );
+  const notBackedUpCount = cells.filter((cell) => getChainStatus(cell) === 'notBackedUp').length;
   const protectedCount = isExpanded ? 0 : trip.protectedCount;
 
   return (
@@ -79,10 +87,23 @@ export function TripHeader({
           />
         </View>
         <SegmentStrip cellColors={cells.map(getCellColor)} />
-        {(isRecording || problem !== undefined || protectedCount > 0) && (
+        {(isRecording || problem !== undefined || impacts.length > 0 || protectedCount > 0) && (
           <View style={styles.chips}>
             {isRecording && (
               <Chip icon="radio-button-on" tone="error" label={t('clips.trip.recording')} />
+            )}
+            {strongestImpact && (
+              <Chip
+                icon="flash"
+                tone="warning"
+                label={[
+                  t('clips.impact.at', { force: formatGForce(strongestImpact.peakG) }),
+                  formatTime(strongestImpact.t, trip.utcOffsetMinutes),
+                ].join(' · ')}
+              />
+            )}
+            {impacts.length > 1 && (
+              <Chip tone="warning" label={t('clips.impact.count', { count: impacts.length })} />
             )}
             {problem && <ChainStatusChip status={problem} />}
             {protectedCount > 0 && (
@@ -100,11 +121,17 @@ export function TripHeader({
         onPress={onOpenMenu}
         style={styles.menu}
       />
-      <BackupReminder
-        segments={protectedSegments}
-        onUploadNow={onUploadNow}
-        style={styles.reminder}
-      />
+      {notBackedUpCount > 0 ? (
+        <Text variant="caption" color="warning" isBold style={styles.reminder}>
+          {t('verify.summary.notBackedUp', { count: notBackedUpCount })}
+        </Text>
+      ) : (
+        <BackupReminder
+          segments={protectedSegments}
+          onUploadNow={onUploadNow}
+          style={styles.reminder}
+        />
+      )}
     </CardSlice>
   );
 }

@@ -8,5 +8,7 @@ export const CHAIN_STATUS_APPEARANCE: Record<ChainStatus, { icon: IconName; tone
   modified: { icon: 'alert-circle', tone: 'error' },
   missing: { icon: 'help-circle', tone: 'error' },
   pruned: { icon: 'repeat', tone: 'neutral' },
+  inBackup: { icon: 'cloud-done', tone: 'primary' },
+  notBackedUp: { icon: 'phone-portrait-outline', tone: 'warning' },
   deleted: { icon: 'trash', tone: 'neutral' },
 };

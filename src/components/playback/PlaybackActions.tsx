@@ -34,7 +34,7 @@ export function PlaybackActions({ segment, onPause }: PlaybackActionsProps) {
         <PlaybackAction
           icon={segment.isProtected ? 'lock-closed' : 'lock-open-outline'}
           color={segment.isProtected ? 'warning' : 'text'}
-          label={t(segment.isProtected ? 'clips.protection.manual' : 'clips.clip.protect')}
+          label={t(segment.isProtected ? 'clips.protected' : 'clips.clip.protect')}
           isDisabled={!hasVideo(segment)}
           onPress={() => openDialog('protect')}
         />

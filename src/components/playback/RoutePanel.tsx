@@ -41,14 +41,17 @@ export function RoutePanel({ playback }: RoutePanelProps) {
   }
 
   if (geometry.lines.length === 0) {
+    const cause = playback.segments.some(({ state }) => state === 'remote_unsent')
+      ? 'notBackedUp'
+      : 'empty';
     return (
       <View style={[panelStyle, styles.empty]}>
         <Icon name="navigate-outline" size={28} color="secondaryText" />
         <Text variant="label" isBold align="center">
-          {t('playback.route.emptyTitle')}
+          {t(`playback.route.${cause}Title`)}
         </Text>
         <Text variant="caption" color="secondaryText" align="center">
-          {t('playback.route.emptyBody')}
+          {t(`playback.route.${cause}Body`)}
         </Text>
       </View>
     );

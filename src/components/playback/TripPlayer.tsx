@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useStageHeight } from '../../hooks/useStageHeight';
 import type { Segment } from '../../services/segments/types';
 import { radii, spacing } from '../../theme';
 import { getChainStatus, isBackupOnly } from '../../utils/segmentStatus';
 import { ChainStatusChip } from '../clips/ChainStatusChip';
 import { RestoreDialog } from '../clips/RestoreDialog';
-import { Chip, Screen, StackHeader } from '../ui';
+import { Screen, StackHeader } from '../ui';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PlaybackActions } from './PlaybackActions';
@@ -31,40 +32,43 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
   const isLandscape = useIsLandscape();
   const playback = usePlayback(initialSegment);
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const [isRestoring, setIsRestoring] = useState(false);
+  const [restore, setRestore] = useState<{ isConfirmed: boolean } | null>(null);
   const { segment, segments } = playback;
   const status = getChainStatus(segment);
+  const stageHeight = useStageHeight([initialSegment, ...segments]);
 
-  function openRestoreDialog() {
+  function openRestoreDialog(options: { isConfirmed: boolean }) {
     playback.pause();
     setIsFullScreen(false);
-    setIsRestoring(true);
+    setRestore(options);
   }
 
+  // The backup may not know the camera of a segment that was never uploaded.
+  const subtitleKey = status === 'notBackedUp' ? 'subtitleWithoutCamera' : 'subtitle';
   const header = (
     <StackHeader
       title={formatDayAndTime(segment.startedAt, playback.utcOffsetMinutes)}
-      subtitle={t('playback.subtitle', {
+      subtitle={t(`playback.${subtitleKey}`, {
         number: segment.index + 1,
         total: segments.length,
         camera: t(`playback.camera.${segment.camera}`),
       })}
       accessory={
-        status === 'pruned' && isBackupOnly(segment) ? (
-          <Chip tone="primary" label={t('clips.backupOnly')} />
-        ) : (
-          <ChainStatusChip status={status} />
-        )
+        <ChainStatusChip
+          status={status === 'pruned' && isBackupOnly(segment) ? 'inBackup' : status}
+        />
       }
     />
   );
-  const inlineStageStyle = isLandscape ? styles.landscapeStage : styles.portraitStage;
+  const inlineStageStyle = isLandscape
+    ? styles.landscapeStage
+    : [styles.portraitStage, { height: stageHeight }];
   const stage = (
     <VideoStage
       // A restore replaces the file at the same path, so the player must open it again.
-      key={String(isRestoring)}
+      key={String(restore !== null)}
       playback={playback}
-      onRestore={openRestoreDialog}
+      onRestore={() => openRestoreDialog({ isConfirmed: true })}
       style={isFullScreen ? styles.fullStage : inlineStageStyle}
     />
   );
@@ -88,7 +92,11 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
   const details = (
     <>
       <RoutePanel playback={playback} />
-      <SegmentNotices segment={segment} tripSegments={segments} onRestore={openRestoreDialog} />
+      <SegmentNotices
+        segment={segment}
+        tripSegments={segments}
+        onRestore={() => openRestoreDialog({ isConfirmed: false })}
+      />
     </>
   );
   const actions = <PlaybackActions segment={segment} onPause={playback.pause} />;
@@ -111,11 +119,12 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
     <>
       {renderLayout()}
       {/* Outside the layouts, so that turning the phone does not cancel the download. */}
-      {isRestoring && (
+      {restore && (
         <RestoreDialog
           segments={[segment]}
-          onClose={() => setIsRestoring(false)}
-          onRestored={playback.clearUnplayable}
+          isConfirmed={restore.isConfirmed}
+          onClose={() => setRestore(null)}
+          onRestored={playback.playRestoredSegment}
         />
       )}
     </>
@@ -124,7 +133,7 @@ export function TripPlayer({ initialSegment }: TripPlayerProps) {
 
 const styles = StyleSheet.create({
   portraitContent: { paddingBottom: 0 },
-  portraitStage: { aspectRatio: 16 / 9, marginHorizontal: -spacing.md },
+  portraitStage: { marginHorizontal: -spacing.md },
   landscapeStage: { flex: 1, borderRadius: radii.md },
   fullStage: { flex: 1 },
   transport: { gap: spacing.sm },

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Segment } from '../../services/segments/types';
 import { spacing } from '../../theme';
-import { canRestoreSegment, isBackupOnly } from '../../utils/segmentStatus';
+import { canRestoreSegment, isBackupOnly, isRemoteState } from '../../utils/segmentStatus';
 import { Button, Icon, type IconName, Text } from '../ui';
 
 const ICONS = {
-  backupOnly: 'cloud-download-outline',
+  inBackup: 'cloud-download-outline',
+  notBackedUp: 'phone-portrait-outline',
   pruned: 'repeat',
   deleted: 'trash-outline',
   missing: 'help-circle-outline',
@@ -21,7 +22,8 @@ interface UnavailableVideoProps {
 }
 
 function getCause(segment: Segment): keyof typeof ICONS {
-  if (isBackupOnly(segment)) return 'backupOnly';
+  if (isBackupOnly(segment)) return 'inBackup';
+  if (isRemoteState(segment.state)) return 'notBackedUp';
   return segment.state === 'sealed' ? 'unplayable' : segment.state;
 }
 

@@ -23,7 +23,7 @@ export function VideoStage({ playback, onRestore, style }: VideoStageProps) {
 
   return (
     <ThemeContext value="dark">
-      <View style={[styles.stage, style]}>
+      <View testID="video-stage" style={[styles.stage, style]}>
         {posterUri !== null && (
           <Image aria-hidden source={{ uri: posterUri }} resizeMode="contain" style={styles.fill} />
         )}

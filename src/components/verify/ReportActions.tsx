@@ -31,7 +31,7 @@ export function ReportActions({ report, exportTarget, onRestored }: ReportAction
           onPress={() => setIsRestoring(true)}
         />
       )}
-      {exportTarget && !isRepair && (
+      {exportTarget && !isRepair && report.statusCounts.notBackedUp < report.segmentCount && (
         <Button
           icon="share-outline"
           label={t('verify.export')}

@@ -25,9 +25,9 @@ export function ReportSummary({ report }: ReportSummaryProps) {
   return (
     <View style={styles.summary}>
       <View role="status" aria-live="polite" style={styles.verdict}>
-        <IconTile size="large" {...CHAIN_STATUS_APPEARANCE[report.status]} />
+        <IconTile size="large" {...CHAIN_STATUS_APPEARANCE[report.displayStatus]} />
         <Text role="heading" variant="title" align="center">
-          {t(`clips.chain.${report.status}`)}
+          {t(`clips.chain.${report.displayStatus}`)}
         </Text>
         <Text variant="label" color="secondaryText" align="center">
           {describeReport(report, t)}
@@ -36,7 +36,8 @@ export function ReportSummary({ report }: ReportSummaryProps) {
       {isEverySegmentListed && (
         <SegmentStrip
           cellColors={report.segments.map(
-            ({ status }) => toneColorNames[CHAIN_STATUS_APPEARANCE[status].tone].foreground,
+            ({ displayStatus }) =>
+              toneColorNames[CHAIN_STATUS_APPEARANCE[displayStatus].tone].foreground,
           )}
         />
       )}

@@ -15,7 +15,7 @@ interface SegmentDetailsDialogProps {
 }
 
 export function SegmentDetailsDialog({
-  result: { segment, status, reason },
+  result: { segment, displayStatus: status, reason },
   utcOffsetMinutes,
   onClose,
 }: SegmentDetailsDialogProps) {
@@ -31,6 +31,13 @@ export function SegmentDetailsDialog({
     { label: t('verify.details.receivedAt'), value: formatInstant(segment.receipt?.receivedAt) },
   ].filter(({ value }) => value !== null);
 
+  function getMessage(): string {
+    if (reason) return t(`verify.reason.${reason}`);
+    return t(
+      status === 'notBackedUp' ? 'playback.unavailable.notBackedUp' : `clips.chain.${status}`,
+    );
+  }
+
   function openSegment() {
     onClose();
     router.push({ pathname: '/playback/[segmentId]', params: { segmentId: segment.id } });
@@ -43,7 +50,7 @@ export function SegmentDetailsDialog({
         number: segment.index + 1,
         time: formatTime(segment.startedAt, utcOffsetMinutes),
       })}
-      message={reason ? t(`verify.reason.${reason}`) : t(`clips.chain.${status}`)}
+      message={getMessage()}
       actions={[{ label: t('verify.details.open'), variant: 'tinted', onPress: openSegment }]}
       closeLabel={t('common.close')}
       onClose={onClose}

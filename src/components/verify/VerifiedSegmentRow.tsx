@@ -56,7 +56,7 @@ export function VerifiedSegmentRow({
             {formatShortHash(result.segment.sha256)}
           </Text>
         </View>
-        <ChainStatusChip status={result.status} />
+        <ChainStatusChip status={result.displayStatus} />
       </Touchable>
     </CardSlice>
   );

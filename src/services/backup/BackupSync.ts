@@ -8,7 +8,11 @@ import { SyncJob } from '../session/SyncJob';
 import { Timeout } from '../Timeout';
 import { markRemovedFromBackup } from './backupRecords';
 import { sendPendingDeletions } from './deletionSync';
-import { sendPendingMetadata, sendUnlinkedProtections } from './metadataSync';
+import {
+  sendPendingMetadata,
+  sendUnlinkedProtections,
+  sendWaitingProtections,
+} from './metadataSync';
 import { TripImport } from './TripImport';
 import type { BackupCleanupResult, BackupUsage, ImportState } from './types';
 
@@ -29,6 +33,7 @@ export class BackupSync {
   private readonly changeJob: SyncJob;
   private readonly retentionJob: SyncJob;
   private readonly retentionTimeout: Timeout;
+  private readonly sentChangeCounts = new Map<string, number>();
 
   constructor(
     private readonly context: SessionContext,
@@ -97,6 +102,7 @@ export class BackupSync {
 
   private async sendChanges(): Promise<void> {
     if ((await sendPendingDeletions(this.context)) > 0) this.usageJob.requestRun();
+    await sendWaitingProtections(this.context, this.sentChangeCounts);
     await sendPendingMetadata(this.context);
   }
 

@@ -26,6 +26,27 @@ describe('metadata sync', () => {
     });
   });
 
+  it('sends the protection of a waiting segment, and its GPS samples only with the video', async () => {
+    const fixture = await launchWithTrip(1, { networkType: 'cellular', impactTimesMs: [10_000] });
+    expect(getStored(fixture, 0).metadata).toMatchObject({
+      protectReason: 'impact',
+      gpsSamples: null,
+    });
+
+    await switchNetwork(fixture.app, 'wifi');
+
+    expect(getStored(fixture, 0).metadata.gpsSamples).toHaveLength(30);
+  });
+
+  it('sends the release of a waiting segment', async () => {
+    const fixture = await launchWithTrip(1, { networkType: 'cellular', impactTimesMs: [10_000] });
+
+    fixture.app.segments.releaseSegments({ tripId: fixture.tripId });
+    await settleWork(fixture.app);
+
+    expect(getStored(fixture, 0).metadata.protectReason).toBeNull();
+  });
+
   it('sends a change that is made while an earlier one is in flight', async () => {
     const fixture = await launchWithTrip(1);
     const { app, tripId } = fixture;

@@ -8,7 +8,7 @@ import {
   trips,
   type SegmentState,
 } from '../../database/schema';
-import { formatEvidenceTime, getSegmentRange } from '../../evidence';
+import { EMPTY_FILE_HASH, formatEvidenceTime, getSegmentRange } from '../../evidence';
 import type { Schemas } from '../api/types';
 import type { Database } from '../platform';
 import { findSegment } from '../segments/queries';
@@ -18,10 +18,12 @@ import { markRemovedFromBackup } from './backupRecords';
 
 type BackupSegment = Schemas['BackupSegment'];
 
-/** No imported segment has a local file, so each arrives as a tombstone. */
-function getImportedState({ contentState, metadata }: BackupSegment): SegmentState {
+/** No imported segment has a local file, so none is `sealed`. */
+function getImportedState({ link, contentState, metadata }: BackupSegment): SegmentState {
   if (metadata?.state === 'deleted' || contentState === 'deleted') return 'deleted';
-  return contentState === 'available' || metadata?.state === 'pruned' ? 'pruned' : 'missing';
+  if (contentState === 'available') return 'remote';
+  if (metadata?.state === 'pruned') return 'pruned';
+  return link.sha256 === EMPTY_FILE_HASH ? 'missing' : 'remote_unsent';
 }
 
 function importTrip(

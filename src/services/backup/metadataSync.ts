@@ -1,6 +1,18 @@
-import { and, eq, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
-import { gpsTracks, segments, type Segment } from '../../database/schema';
+import { gpsTracks, segments, type Segment, type UploadState } from '../../database/schema';
+import { getManifestState } from '../../utils/segmentStatus';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { sendChainLinks } from '../receipts/linkSync';
@@ -9,8 +21,10 @@ import { findTrip, selectTripImpacts } from '../segments/queries';
 import type { SessionContext } from '../session/dependencies';
 import { markRemovedFromBackup } from './backupRecords';
 
-/** A segment's metadata waits for its link, and for the start of its video's upload. */
-function findUnsentSegment({ platform, session }: SessionContext): Segment | undefined {
+const WAITING_STATES: UploadState[] = ['queued', 'failed'];
+
+/** Segments with unsent changes, oldest first. Metadata waits for its segment's link. */
+function selectChangedSegments({ platform, session }: SessionContext, condition: SQL | undefined) {
   return platform.database
     .select()
     .from(segments)
@@ -20,12 +34,16 @@ function findUnsentSegment({ platform, session }: SessionContext): Segment | und
         // SQLite picks the partial index only for this literal condition and this order.
         sql`pendingMetadataChanges > 0`,
         isNotNull(segments.receipt),
-        notInArray(segments.uploadState, ['queued', 'failed']),
+        condition,
       ),
     )
-    .orderBy(segments.ordinal)
-    .limit(1)
-    .get();
+    .orderBy(segments.ordinal);
+}
+
+/** A segment's full metadata waits for the start of its video's upload. */
+function findUnsentSegment(context: SessionContext): Segment | undefined {
+  const isNotWaiting = notInArray(segments.uploadState, WAITING_STATES);
+  return selectChangedSegments(context, isNotWaiting).limit(1).get();
 }
 
 function buildMetadata(context: SessionContext, segment: Segment): Schemas['SegmentMetadata'] {
@@ -36,8 +54,10 @@ function buildMetadata(context: SessionContext, segment: Segment): Schemas['Segm
   const impacts = selectTripImpacts(database, tripId).filter(
     ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
   );
+  const isVideoSent = segment.uploadState === 'uploading' || segment.uploadState === 'uploaded';
   return {
-    state,
+    // The server must go on expecting the video from the phone that recorded it.
+    state: state === 'remote_unsent' ? 'sealed' : getManifestState(state),
     sizeBytes,
     camera,
     hasAudio,
@@ -53,7 +73,7 @@ function buildMetadata(context: SessionContext, segment: Segment): Schemas['Segm
         .map((member) => member.id),
     })),
     // A route goes no further than its footage.
-    gpsSamples: segment.uploadState === 'none' ? null : (track?.samples ?? null),
+    gpsSamples: isVideoSent ? (track?.samples ?? null) : null,
   };
 }
 
@@ -97,6 +117,28 @@ export async function sendPendingMetadata(context: SessionContext): Promise<void
         ),
       )
       .run();
+  }
+}
+
+/**
+ * Sends the protection and impacts of segments whose video still waits, so that they outlive the
+ * phone. Such a segment stays pending, for its GPS samples; `sentCounts` remembers, by id, the
+ * `pendingMetadataChanges` that this session has already reported.
+ */
+export async function sendWaitingProtections(
+  context: SessionContext,
+  sentCounts: Map<string, number>,
+): Promise<void> {
+  // Sealing counts as the first change, so a released segment has more than one.
+  const hasProtectionChange = or(
+    eq(segments.isProtected, true),
+    gt(segments.pendingMetadataChanges, 1),
+  );
+  const condition = and(inArray(segments.uploadState, WAITING_STATES), hasProtectionChange);
+  for (const segment of selectChangedSegments(context, condition).all()) {
+    if (sentCounts.get(segment.id) === segment.pendingMetadataChanges) continue;
+    await sendMetadata(context, segment);
+    sentCounts.set(segment.id, segment.pendingMetadataChanges);
   }
 }
 

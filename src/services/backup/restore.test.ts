@@ -38,14 +38,34 @@ describe('a new phone', () => {
     expect(await verifyAll(newApp)).toMatchObject({ verdict: 'pass', fileCount: 3 });
   });
 
-  it('shows a segment that was never uploaded as missing', async () => {
+  it('tells a segment that was never uploaded from a missing one', async () => {
     const { app, tripId } = await launchWithTrip(1, { networkType: 'cellular' });
 
     const newApp = await signInOnNewPhone(app);
 
     expect(newApp.segments.getSegments({ tripId })).toMatchObject([
-      { state: 'missing', uploadState: 'none' },
+      { state: 'remote_unsent', uploadState: 'none' },
     ]);
+  });
+
+  it('lists the impact and protection of a trip that was never uploaded', async () => {
+    const { app, tripId } = await launchWithTrip(3, {
+      networkType: 'cellular',
+      impactTimesMs: [10_000],
+    });
+
+    const { segments, impacts } = (await signInOnNewPhone(app)).segments.getTripDetail(tripId);
+
+    expect(segments.map(({ protectReason }) => protectReason)).toEqual(['impact', 'impact', null]);
+    expect(impacts).toMatchObject([{ t: '2027-01-09T08:00:10.000Z', peakG: 3 }]);
+  });
+
+  it('exports a segment that was never uploaded as missing', async () => {
+    const { app, range } = await launchWithTrip(1, { networkType: 'cellular' });
+
+    const result = await (await signInOnNewPhone(app)).exports.verifyRange(range);
+
+    expect(result).toMatchObject({ verdict: 'fail', status: 'missing' });
   });
 
   it('finds a video that the old phone has uploaded since', async () => {
@@ -56,7 +76,7 @@ describe('a new phone', () => {
     await newApp.backup.importTrips();
 
     expect(newApp.segments.getSegments({ tripId })).toMatchObject([
-      { state: 'pruned', uploadState: 'uploaded', sizeBytes: 3000 },
+      { state: 'remote', uploadState: 'uploaded', sizeBytes: 3000 },
     ]);
   });
 

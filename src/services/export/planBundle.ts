@@ -10,6 +10,7 @@ import {
   type VerificationResult,
 } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
+import { getManifestState } from '../../utils/segmentStatus';
 import { reportFailure } from '../api/reportFailure';
 import { downloadGpsSamples } from '../backup/download';
 import { getLink } from '../receipts/getLink';
@@ -81,7 +82,7 @@ function buildManifest(
       return {
         ...getLink(segment),
         // A bundled video that is removed later must read as missing, not as pruned.
-        state: hasVideo ? 'sealed' : segment.state,
+        state: hasVideo ? 'sealed' : getManifestState(segment.state),
         sizeBytes,
         camera,
         hasAudio,

@@ -21,6 +21,7 @@ import {
   selectRange,
   selectSegmentPage,
   selectTripDetail,
+  selectTripImpacts,
   selectTripPage,
   selectTripStrip,
   SURROUNDING_MS,
@@ -150,6 +151,7 @@ export function createSegmentsService(dependencies: SegmentsDependencies): Segme
     listSegments: (tripId, filter, page) =>
       getTrip(tripId) ? selectSegmentPage(database, tripId, filter, page) : [],
     getTripStrip: (tripId) => (getTrip(tripId) ? selectTripStrip(database, tripId) : []),
+    listImpacts: (tripId) => (getTrip(tripId) ? selectTripImpacts(database, tripId) : []),
     getSegments(selection) {
       const range = resolveSelection(selection);
       return range ? selectRange(database, range) : [];

@@ -144,9 +144,9 @@ export function selectRange(database: Database, range: SegmentRange): Segment[] 
 }
 
 const getStripStatement = defineStatement((database) => {
-  const { state, isProtected, verifiedStatus } = segments;
+  const { state, isProtected, verifiedStatus, uploadState } = segments;
   return database
-    .select({ state, isProtected, verifiedStatus })
+    .select({ state, isProtected, verifiedStatus, uploadState })
     .from(segments)
     .where(eq(segments.tripId, sql.placeholder('tripId')))
     .orderBy(segments.index)

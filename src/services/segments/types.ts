@@ -4,7 +4,7 @@ import type { ImpactEvent, Segment, Trip, UserTotals } from '../../database/sche
 import type { GpsSample } from '../../evidence';
 import type { OperationOptions, Unsubscribe } from '../../types/domain';
 
-export type { Segment, Trip, UploadState } from '../../database/schema';
+export type { ImpactEvent, Segment, Trip, UploadState } from '../../database/schema';
 
 /** `notUploaded` means a local file without a completed upload. */
 export type SegmentFilter = 'all' | 'protected' | 'notUploaded';
@@ -24,7 +24,7 @@ export interface Page {
   offset?: number;
 }
 
-export type StripCell = Pick<Segment, 'state' | 'isProtected' | 'verifiedStatus'>;
+export type StripCell = Pick<Segment, 'state' | 'isProtected' | 'verifiedStatus' | 'uploadState'>;
 
 export interface SegmentWithSamples extends Segment {
   /** Null for a deleted segment. */
@@ -70,6 +70,8 @@ export interface SegmentsService {
   listSegments(tripId: string, filter: SegmentFilter, page?: Page): Segment[];
   /** One cell for each segment, oldest first. */
   getTripStrip(tripId: string): StripCell[];
+  /** Oldest first. */
+  listImpacts(tripId: string): ImpactEvent[];
   getSegment(segmentId: string): Segment | null;
   /** In ascending `index`, tombstones included. */
   getSegments(selection: SegmentSelection): Segment[];

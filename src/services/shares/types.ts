@@ -9,7 +9,10 @@ export type Share = components['schemas']['Share'] & {
   url: string | null;
 };
 
-/** Every method needs the network and rejects with an `ErrorCode`. */
+/** The segments that an active share shows. */
+export type SharedRange = Pick<Share, 'id' | 'tripId' | 'firstIndex' | 'lastIndex' | 'expiresAt'>;
+
+/** Every method but `listCachedShares` needs the network and rejects with an `ErrorCode`. */
 export interface ShareService {
   /**
    * Sends pending links and metadata first. Rejects with `not_backed_up` while the range's
@@ -18,5 +21,7 @@ export interface ShareService {
   createShare(range: ExportRange, expiresInDays: ShareExpiryDays): Promise<Share & { url: string }>;
   /** Newest first, expired and revoked ones included. */
   listShares(): Promise<Share[]>;
+  /** The active shares as this phone last knew them. */
+  listCachedShares(): Promise<SharedRange[]>;
   revokeShare(shareId: string): Promise<void>;
 }

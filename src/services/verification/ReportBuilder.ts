@@ -5,9 +5,24 @@ import {
   type SegmentResult,
   type VerificationResult,
 } from '../../evidence';
+import { getChainStatus, type VerifiedStatus } from '../../utils/segmentStatus';
 import type { VerificationReport, VerifiedSegment } from './types';
 
 const MAX_LISTED_COUNT = 200;
+
+const STATUSES_WORST_FIRST: VerifiedStatus[] = [
+  'modified',
+  'missing',
+  'notBackedUp',
+  'deleted',
+  'pruned',
+  'inBackup',
+];
+
+function getDisplayStatus(segment: Segment, { status }: SegmentResult): VerifiedStatus {
+  const chainStatus = getChainStatus({ ...segment, verifiedStatus: status });
+  return chainStatus === 'inBackup' || chainStatus === 'notBackedUp' ? chainStatus : status;
+}
 
 /** The few results that decide the overall one: the first of each kind, and the longest delay. */
 function selectDecisiveResults({ segments, maxDelayMs }: VerificationResult): SegmentResult[] {
@@ -29,7 +44,15 @@ export class ReportBuilder {
     confirmedCount: 0,
     fileCount: 0,
     fileBytes: 0,
-    statusCounts: { intact: 0, pruned: 0, deleted: 0, missing: 0, modified: 0 },
+    statusCounts: {
+      intact: 0,
+      inBackup: 0,
+      notBackedUp: 0,
+      pruned: 0,
+      deleted: 0,
+      missing: 0,
+      modified: 0,
+    },
   };
 
   constructor(private readonly listsEverySegment: boolean) {}
@@ -50,12 +73,14 @@ export class ReportBuilder {
     this.summary = { ...merged, gaps, segments: selectDecisiveResults(merged) };
 
     result.segments.forEach((segmentResult, position) => {
-      this.counts.segmentCount += 1;
-      this.counts.statusCounts[segmentResult.status] += 1;
-      if (segmentResult.delayMs !== null) this.counts.confirmedCount += 1;
       const segment = segments[position];
-      if (segment && this.isListed(segmentResult)) {
-        this.listedSegments.push({ ...segmentResult, segment });
+      if (!segment) throw new Error(`addBatch: result ${position} has no segment`);
+      const displayStatus = getDisplayStatus(segment, segmentResult);
+      this.counts.segmentCount += 1;
+      this.counts.statusCounts[displayStatus] += 1;
+      if (segmentResult.delayMs !== null) this.counts.confirmedCount += 1;
+      if (this.isListed(segmentResult)) {
+        this.listedSegments.push({ ...segmentResult, segment, displayStatus });
       }
     });
   }
@@ -68,11 +93,19 @@ export class ReportBuilder {
       ...(this.summary ?? mergeResults([])),
       ...this.counts,
       ...chainFlags,
+      displayStatus:
+        STATUSES_WORST_FIRST.find((status) => this.counts.statusCounts[status] > 0) ?? 'intact',
       segments: this.listedSegments,
       firstBadSegment: this.listedSegments.find(isBadSegment) ?? null,
     };
     if (!chainFlags.isChainHeadMissing) return report;
-    return { ...report, status: 'modified', verdict: 'fail', isChainIntact: false };
+    return {
+      ...report,
+      status: 'modified',
+      displayStatus: 'modified',
+      verdict: 'fail',
+      isChainIntact: false,
+    };
   }
 
   private isListed(result: SegmentResult): boolean {

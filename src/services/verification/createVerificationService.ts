@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { segments, type Segment } from '../../database/schema';
 import { verifySegments, type Link, type VerificationResult } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
+import { isRemoteState } from '../../utils/segmentStatus';
 import type { Platform } from '../platform';
 import type { SegmentLibrary } from '../segments/createSegmentsService';
 import type { SegmentWithSamples } from '../segments/types';
@@ -45,7 +46,7 @@ export function createVerificationService({
     return range ? findRangeSpans(database, range) : [];
   }
 
-  async function hashFile({ filePath }: Segment, builder: ReportBuilder): Promise<string | null> {
+  async function hashFile(filePath: string | null, builder: ReportBuilder): Promise<string | null> {
     if (!filePath) return null;
     const sizeBytes = await files.getSizeBytes(filePath);
     if (sizeBytes === null) return null;
@@ -74,11 +75,15 @@ export function createVerificationService({
     const releaseBatch = library.service.retainSegments(batch.map(({ id }) => id));
     const result = await verifySegments({
       chainId,
-      segments: batch,
+      // The absence of a file that this phone never had is accounted for, as a tombstone's is.
+      segments: batch.map((row) => ({
+        ...row,
+        state: isRemoteState(row.state) ? 'pruned' : row.state,
+      })),
       previousLink,
       keys: receiptKeys$.peek(),
       hashText: (text) => crypto.hashText(text),
-      hashFile: (segment) => hashFile(segment, builder),
+      hashFile: ({ filePath }) => hashFile(filePath, builder),
       yieldControl: () => yieldToEventLoop(clock),
       signal,
       onProgress: ({ completed }) =>

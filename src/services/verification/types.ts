@@ -1,19 +1,25 @@
 import type { Segment } from '../../database/schema';
-import type { SegmentResult, SegmentStatus, VerificationResult } from '../../evidence';
+import type { SegmentResult, VerificationResult } from '../../evidence';
 import type { OperationOptions } from '../../types/domain';
+import type { VerifiedStatus } from '../../utils/segmentStatus';
 import type { SegmentSelection } from '../segments/types';
 
 export type VerificationScope = SegmentSelection | 'all';
 
 export interface VerifiedSegment extends SegmentResult {
   segment: Segment;
+  /** What the driver reads: `status`, except for another installation's segment. */
+  displayStatus: VerifiedStatus;
 }
 
 export interface VerificationReport extends Omit<VerificationResult, 'segments'> {
   /** In chain order. For the scope `all`, only the first 200 modified or missing segments. */
   segments: VerifiedSegment[];
   segmentCount: number;
-  statusCounts: Record<SegmentStatus, number>;
+  /** The worst `displayStatus` of any segment. */
+  displayStatus: VerifiedStatus;
+  /** Segments by `displayStatus`. */
+  statusCounts: Record<VerifiedStatus, number>;
   /** Segments with a receipt whose signature holds. */
   confirmedCount: number;
   /** The local files that were hashed. */

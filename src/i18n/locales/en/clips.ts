@@ -21,6 +21,10 @@ export const clips = {
       title: 'Nothing left to upload',
       body: 'Every clip on this phone is backed up.',
     },
+    recording: {
+      title: 'Recording your first clip',
+      body: 'It appears here once it is sealed, within 30 seconds.',
+    },
     showAll: 'Show all clips',
   },
   chain: {
@@ -30,11 +34,16 @@ export const clips = {
     missing: 'Missing',
     pruned: 'Pruned',
     deleted: 'Deleted',
+    inBackup: 'In your backup',
+    notBackedUp: 'Not backed up',
   },
-  backupOnly: 'Backup only',
-  protection: {
-    impact: 'Impact',
-    manual: 'Protected',
+  protected: 'Protected',
+  impact: {
+    at: 'Impact {{force}}',
+    before: 'Before impact',
+    after: 'After impact',
+    count_one: '{{count}} impact',
+    count_other: '{{count}} impacts',
   },
   upload: {
     none: 'Not backed up',
@@ -82,6 +91,12 @@ export const clips = {
     onlyCopy: 'There is no backup, so this can’t be undone.',
     someOnlyCopy_one: '{{count}} clip has no backup and can’t be restored.',
     someOnlyCopy_other: '{{count}} clips have no backup and can’t be restored.',
+    shared_one:
+      'A link that you shared shows this footage. If you delete the backup, whoever has the link loses the video and sees that it was deleted.',
+    shared_other:
+      '{{count}} links that you shared show this footage. If you delete the backup, whoever has them loses the video and sees that it was deleted.',
+    sharesUnknown:
+      'Your shared links can’t be checked right now. Deleting the backup also removes the video from any link that shows it.',
     phone: 'Delete from this phone',
     phoneAndBackup: 'Delete from this phone and backup',
     backup: 'Delete from backup',

@@ -1,5 +1,6 @@
 export const playback = {
   subtitle: 'Clip {{number}} of {{total}} · {{camera}}',
+  subtitleWithoutCamera: 'Clip {{number}} of {{total}}',
   camera: {
     rear: 'Rear camera',
     front: 'Front camera',
@@ -20,9 +21,13 @@ export const playback = {
     zoomOut: 'Zoom out',
     emptyTitle: 'No route for this trip',
     emptyBody: 'No GPS positions were kept with these clips.',
+    notBackedUpTitle: 'The route isn’t in your backup',
+    notBackedUpBody: 'GPS positions are backed up together with their video.',
   },
   unavailable: {
-    backupOnly: 'This clip is only in your backup.',
+    inBackup: 'This clip is in your backup.',
+    notBackedUp:
+      'This clip isn’t backed up. It may still be on the phone that recorded it, so keep that phone and open Roadseal on it.',
     pruned: 'The loop removed this clip to make room. Its seal remains.',
     deleted: 'You deleted this clip. Its seal remains.',
     missing: 'The recording was cut off and this clip could not be saved.',

@@ -28,6 +28,12 @@ export const verify = {
     pruned_other: '{{count}} clips are no longer on this phone. Nothing was altered.',
     deleted_one: 'You deleted {{count}} clip. Nothing was altered.',
     deleted_other: 'You deleted {{count}} clips. Nothing was altered.',
+    inBackup_one: '{{count}} clip is in your backup. Restore it to check its video here.',
+    inBackup_other: '{{count}} clips are in your backup. Restore them to check their videos here.',
+    notBackedUp_one:
+      '{{count}} clip isn’t backed up. It may still be on the phone that recorded it.',
+    notBackedUp_other:
+      '{{count}} clips aren’t backed up. They may still be on the phone that recorded them.',
     headMissing: 'The newest seals were removed or rebuilt on this phone.',
   },
   firstProblem: 'First problem: clip {{number}}, {{time}}',

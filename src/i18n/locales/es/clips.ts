@@ -24,6 +24,10 @@ export const clips: Translation<typeof source> = {
       title: 'No queda nada por subir',
       body: 'Todos los clips de este teléfono tienen copia.',
     },
+    recording: {
+      title: 'Grabando tu primer clip',
+      body: 'Aparecerá aquí en cuanto se selle, en 30 segundos como mucho.',
+    },
     showAll: 'Ver todos los clips',
   },
   chain: {
@@ -33,11 +37,16 @@ export const clips: Translation<typeof source> = {
     missing: 'Ausente',
     pruned: 'Sobrescrito',
     deleted: 'Eliminado',
+    inBackup: 'En tu copia',
+    notBackedUp: 'Sin copia',
   },
-  backupOnly: 'Solo en copia',
-  protection: {
-    impact: 'Impacto',
-    manual: 'Protegido',
+  protected: 'Protegido',
+  impact: {
+    at: 'Impacto {{force}}',
+    before: 'Antes del impacto',
+    after: 'Tras el impacto',
+    count_one: '{{count}} impacto',
+    count_other: '{{count}} impactos',
   },
   upload: {
     none: 'Sin copia',
@@ -85,6 +94,12 @@ export const clips: Translation<typeof source> = {
     onlyCopy: 'No hay copia, así que no se puede deshacer.',
     someOnlyCopy_one: '{{count}} clip no tiene copia y no se podrá restaurar.',
     someOnlyCopy_other: '{{count}} clips no tienen copia y no se podrán restaurar.',
+    shared_one:
+      'Un enlace que compartiste muestra esta grabación. Si eliminas la copia, quien lo tenga perderá el vídeo y verá que se eliminó.',
+    shared_other:
+      '{{count}} enlaces que compartiste muestran esta grabación. Si eliminas la copia, quien los tenga perderá el vídeo y verá que se eliminó.',
+    sharesUnknown:
+      'Ahora no se pueden comprobar tus enlaces. Al eliminar la copia, el vídeo también desaparece de los enlaces que lo muestren.',
     phone: 'Eliminar de este teléfono',
     phoneAndBackup: 'Eliminar del teléfono y de la copia',
     backup: 'Eliminar de la copia',

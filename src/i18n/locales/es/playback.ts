@@ -3,6 +3,7 @@ import type { playback as source } from '../en/playback';
 
 export const playback: Translation<typeof source> = {
   subtitle: 'Clip {{number}} de {{total}} · {{camera}}',
+  subtitleWithoutCamera: 'Clip {{number}} de {{total}}',
   camera: {
     rear: 'Cámara trasera',
     front: 'Cámara frontal',
@@ -23,9 +24,13 @@ export const playback: Translation<typeof source> = {
     zoomOut: 'Alejar',
     emptyTitle: 'Este trayecto no tiene ruta',
     emptyBody: 'Estos clips no tienen posiciones GPS.',
+    notBackedUpTitle: 'La ruta no está en tu copia',
+    notBackedUpBody: 'Las posiciones GPS se suben junto con su vídeo.',
   },
   unavailable: {
-    backupOnly: 'Este clip solo está en tu copia.',
+    inBackup: 'Este clip está en tu copia.',
+    notBackedUp:
+      'Este clip no tiene copia. Puede que siga en el teléfono que lo grabó: consérvalo y abre Roadseal en él.',
     pruned: 'El bucle borró este clip para liberar espacio. Su sello se conserva.',
     deleted: 'Eliminaste este clip. Su sello se conserva.',
     missing: 'La grabación se cortó y no se pudo guardar este clip.',

@@ -31,6 +31,12 @@ export const verify: Translation<typeof source> = {
     pruned_other: '{{count}} clips ya no están en este teléfono. Nada se ha alterado.',
     deleted_one: 'Eliminaste {{count}} clip. Nada se ha alterado.',
     deleted_other: 'Eliminaste {{count}} clips. Nada se ha alterado.',
+    inBackup_one: '{{count}} clip está en tu copia. Restáuralo para comprobar aquí su vídeo.',
+    inBackup_other:
+      '{{count}} clips están en tu copia. Restáuralos para comprobar aquí sus vídeos.',
+    notBackedUp_one: '{{count}} clip no tiene copia. Puede que siga en el teléfono que lo grabó.',
+    notBackedUp_other:
+      '{{count}} clips no tienen copia. Puede que sigan en el teléfono que los grabó.',
     headMissing: 'Los sellos más recientes se quitaron o se rehicieron en este teléfono.',
   },
   firstProblem: 'Primer problema: clip {{number}}, {{time}}',

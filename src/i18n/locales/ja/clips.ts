@@ -24,6 +24,10 @@ export const clips: Translation<typeof source> = {
       title: '未送信のクリップはありません',
       body: 'この端末のクリップはすべてバックアップ済みです。',
     },
+    recording: {
+      title: '最初のクリップを録画中',
+      body: '30秒以内に封印され、ここに表示されます。',
+    },
     showAll: 'すべてのクリップを表示',
   },
   chain: {
@@ -33,11 +37,15 @@ export const clips: Translation<typeof source> = {
     missing: '欠落',
     pruned: '上書き済み',
     deleted: '削除済み',
+    inBackup: 'バックアップあり',
+    notBackedUp: '未バックアップ',
   },
-  backupOnly: 'バックアップのみ',
-  protection: {
-    impact: '衝撃',
-    manual: '保護',
+  protected: '保護済み',
+  impact: {
+    at: '衝撃 {{force}}',
+    before: '衝撃の前',
+    after: '衝撃の後',
+    count_other: '衝撃{{count}}回',
   },
   upload: {
     none: '未バックアップ',
@@ -81,6 +89,10 @@ export const clips: Translation<typeof source> = {
     protectedCount_other: 'うち{{count}}件は保護されています。証拠になる可能性があります。',
     onlyCopy: 'バックアップがないため、元に戻せません。',
     someOnlyCopy_other: '{{count}}件はバックアップがないため復元できません。',
+    shared_other:
+      '共有中のリンク{{count}}件にこの映像が含まれています。バックアップを削除すると、相手は映像を見られなくなり、削除したことが表示されます。',
+    sharesUnknown:
+      '現在、共有リンクを確認できません。バックアップを削除すると、この映像を含むリンクからも映像が消えます。',
     phone: 'この端末から削除',
     phoneAndBackup: '端末とバックアップから削除',
     backup: 'バックアップから削除',

@@ -3,6 +3,7 @@ import type { playback as source } from '../en/playback';
 
 export const playback: Translation<typeof source> = {
   subtitle: 'クリップ {{number}}/{{total}} · {{camera}}',
+  subtitleWithoutCamera: 'クリップ {{number}}/{{total}}',
   camera: {
     rear: '背面カメラ',
     front: '前面カメラ',
@@ -23,9 +24,13 @@ export const playback: Translation<typeof source> = {
     zoomOut: '縮小',
     emptyTitle: 'この走行のルートはありません',
     emptyBody: 'これらのクリップにGPS位置は保存されていません。',
+    notBackedUpTitle: 'ルートはバックアップにありません',
+    notBackedUpBody: 'GPS位置は映像と一緒にバックアップされます。',
   },
   unavailable: {
-    backupOnly: 'このクリップはバックアップにのみあります。',
+    inBackup: 'このクリップはバックアップにあります。',
+    notBackedUp:
+      'このクリップは未バックアップです。録画した端末に残っている可能性があります。その端末は手放さず、Roadsealを開いてください。',
     pruned: '容量確保のため上書きされました。封印は残っています。',
     deleted: 'このクリップは削除済みです。封印は残っています。',
     missing: '録画が中断され、このクリップは保存できませんでした。',

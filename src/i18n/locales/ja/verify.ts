@@ -28,6 +28,10 @@ export const verify: Translation<typeof source> = {
     interrupted: 'クリップ{{number}}の途中で録画が中断されたため、動画がありません。',
     pruned_other: '{{count}}件のクリップはこの端末にありません。改変はありません。',
     deleted_other: '{{count}}件のクリップが削除されています。改変はありません。',
+    inBackup_other:
+      '{{count}}件のクリップがバックアップにあります。復元すると、ここで映像を検証できます。',
+    notBackedUp_other:
+      '{{count}}件のクリップが未バックアップです。録画した端末に残っている可能性があります。',
     headMissing: 'この端末の最新の封印が削除または作り直されています。',
   },
   firstProblem: '最初の問題：クリップ{{number}}、{{time}}',

@@ -24,6 +24,10 @@ export const clips: Translation<typeof source> = {
       title: '업로드할 클립이 없습니다',
       body: '이 휴대폰의 클립이 모두 백업되었습니다.',
     },
+    recording: {
+      title: '첫 클립을 녹화하는 중입니다',
+      body: '30초 안에 봉인되면 여기에 표시됩니다.',
+    },
     showAll: '모든 클립 보기',
   },
   chain: {
@@ -33,11 +37,15 @@ export const clips: Translation<typeof source> = {
     missing: '누락됨',
     pruned: '정리됨',
     deleted: '삭제됨',
+    inBackup: '백업에 있음',
+    notBackedUp: '백업 안 됨',
   },
-  backupOnly: '백업에만 있음',
-  protection: {
-    impact: '충격',
-    manual: '보호됨',
+  protected: '보호됨',
+  impact: {
+    at: '충격 {{force}}',
+    before: '충격 전',
+    after: '충격 후',
+    count_other: '충격 {{count}}회',
   },
   upload: {
     none: '백업 안 됨',
@@ -80,6 +88,10 @@ export const clips: Translation<typeof source> = {
     protectedCount_other: '그중 {{count}}개는 보호된 클립입니다. 증거가 될 수 있습니다.',
     onlyCopy: '백업이 없어 되돌릴 수 없습니다.',
     someOnlyCopy_other: '클립 {{count}}개는 백업이 없어 복원할 수 없습니다.',
+    shared_other:
+      '공유한 링크 {{count}}개에 이 영상이 들어 있습니다. 백업을 삭제하면 링크를 받은 사람은 영상을 볼 수 없고, 삭제된 사실이 표시됩니다.',
+    sharesUnknown:
+      '지금은 공유한 링크를 확인할 수 없습니다. 백업을 삭제하면 이 영상이 들어 있는 링크에서도 영상이 사라집니다.',
     phone: '이 휴대폰에서 삭제',
     phoneAndBackup: '이 휴대폰과 백업에서 삭제',
     backup: '백업에서 삭제',

@@ -3,6 +3,7 @@ import type { playback as source } from '../en/playback';
 
 export const playback: Translation<typeof source> = {
   subtitle: '클립 {{number}}/{{total}} · {{camera}}',
+  subtitleWithoutCamera: '클립 {{number}}/{{total}}',
   camera: {
     rear: '후면 카메라',
     front: '전면 카메라',
@@ -23,9 +24,13 @@ export const playback: Translation<typeof source> = {
     zoomOut: '축소',
     emptyTitle: '이 주행의 경로가 없습니다',
     emptyBody: '이 클립에는 저장된 GPS 위치가 없습니다.',
+    notBackedUpTitle: '경로가 백업에 없습니다',
+    notBackedUpBody: 'GPS 위치는 영상과 함께 백업됩니다.',
   },
   unavailable: {
-    backupOnly: '이 클립은 백업에만 있습니다.',
+    inBackup: '이 클립은 백업에 있습니다.',
+    notBackedUp:
+      '백업되지 않은 클립입니다. 녹화한 휴대폰에 남아 있을 수 있으니, 그 휴대폰을 보관하고 Roadseal을 열어 주세요.',
     pruned: '공간 확보를 위해 정리된 클립입니다. 봉인은 남아 있습니다.',
     deleted: '삭제한 클립입니다. 봉인은 남아 있습니다.',
     missing: '녹화가 중단되어 이 클립을 저장하지 못했습니다.',

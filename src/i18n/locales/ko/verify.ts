@@ -28,6 +28,10 @@ export const verify: Translation<typeof source> = {
     interrupted: '{{number}}번 클립 녹화 중 중단되어 영상이 없습니다.',
     pruned_other: '클립 {{count}}개가 이 휴대폰에 없습니다. 변조된 것은 없습니다.',
     deleted_other: '클립 {{count}}개를 삭제했습니다. 변조된 것은 없습니다.',
+    inBackup_other:
+      '클립 {{count}}개가 백업에 있습니다. 복원하면 여기에서 영상을 확인할 수 있습니다.',
+    notBackedUp_other:
+      '클립 {{count}}개가 백업되지 않았습니다. 녹화한 휴대폰에 남아 있을 수 있습니다.',
     headMissing: '이 휴대폰의 최신 봉인이 삭제되었거나 다시 만들어졌습니다.',
   },
   firstProblem: '첫 번째 문제: {{number}}번 클립, {{time}}',
