@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
@@ -9,6 +9,9 @@ import { IconTile } from './IconTile';
 import { InlineError } from './InlineError';
 import { ModalPanel } from './ModalPanel';
 import { PanelHeading } from './PanelHeading';
+
+/** In a shorter window, the icon would push the closing button out of view. */
+const MIN_HEIGHT_FOR_ICON = 600;
 
 interface DialogProps {
   title: string;
@@ -37,12 +40,14 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isIconVisible = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const isBusy = actions.some((action) => action.isBusy);
 
   return (
     <ModalPanel label={title} position="center" onClose={() => !isBusy && onClose()}>
       <View style={styles.content}>
-        {icon && <IconTile icon={icon} tone={tone} size="medium" />}
+        {icon && isIconVisible && <IconTile icon={icon} tone={tone} size="medium" />}
         <PanelHeading title={title} message={message} />
         {children}
         <InlineError message={errorMessage} />

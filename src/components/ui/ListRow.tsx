@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   texts: { flex: 1, paddingVertical: 2 },
 });

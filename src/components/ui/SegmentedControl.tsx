@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Multiplied by the font scale, so that large text wraps the options and not their words. */
+const MIN_FULL_OPTION_WIDTH = 72;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -26,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { haptics } = useServices().platform;
 
   function selectValue(nextValue: Value) {
@@ -38,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, size === 'compact' && styles.wrapping]}
+      style={[styles.group, size === 'compact' && styles.compactGroup]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -52,6 +56,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[
               styles.option,
               styles[size],
+              size === 'full' && { minWidth: MIN_FULL_OPTION_WIDTH * fontScale },
               { backgroundColor: isSelected ? colors.primaryTint : colors.surfaceRaised },
             ]}
           >
@@ -71,8 +76,8 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: spacing.xs },
-  wrapping: { flexShrink: 1, flexWrap: 'wrap' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  compactGroup: { flexShrink: 1 },
   option: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.ms,
+    rowGap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.ms,
   },
