@@ -23,7 +23,10 @@ export function ResetCodeScreen() {
   const form = useAuthForm({
     schema: resetCodeSchema,
     defaultValues: { code: '', password: '' },
-    onSubmit: (values) => auth.confirmPasswordReset({ email, ...values }),
+    onSubmit(values) {
+      setIsResent(false);
+      return auth.confirmPasswordReset({ email, ...values });
+    },
   });
 
   if (!email) return <Redirect href="/reset-password" />;
@@ -45,14 +48,14 @@ export function ResetCodeScreen() {
       />
       <InlineError message={form.errorMessage} />
       <Button label={t('auth.resetCode.submit')} isBusy={form.isBusy} onPress={form.submit} />
+      <InlineError message={resend.errorMessage} />
+      {isResent && <Banner tone="success" message={t('auth.resetCode.resent')} />}
       <Button
         variant="ghost"
         label={t('auth.resetCode.resend')}
         isBusy={resend.isBusy}
         onPress={resend.run}
       />
-      <InlineError message={resend.errorMessage} />
-      {isResent && <Banner tone="success" message={t('auth.resetCode.resent')} />}
     </FormScreen>
   );
 }
