@@ -39,6 +39,11 @@ async function launchApp(status: StatusStore): Promise<void> {
   const simulator = new Simulator(hardware, platform, services);
 
   await services.ready;
+  // The browser chooses its line-breaking rules by the page's language.
+  services.settings.settings$.locale.onChange(
+    ({ value }) => (document.documentElement.lang = value),
+    { initial: true },
+  );
   if (config.hasTestLogin && platform.network.getValue() !== 'none') {
     await seedTestLogin(simulator, api);
   }

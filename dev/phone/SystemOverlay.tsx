@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import './lineBreaks.css';
 import './safeArea.css';
 import type { StatusStore, SystemDialog } from './status';
 import styles from './SystemOverlay.module.css';
