@@ -18,29 +18,29 @@ scene('sign-in', async ({ phone, page, backend, capture }) => {
 
   await signInButton.click();
   await expect(page.getByText('Enter your email.')).toBeVisible();
-  await capture('sign-in-field-errors');
+  await capture('sign-in-field-errors', { scrollTarget: signInButton });
 
   await page.getByLabel('Email').fill('driver@example.com');
   await page.getByLabel('Password', { exact: true }).fill('not my password');
   await signInButton.click();
   await expect(page.getByText('Wrong email or password.')).toBeVisible();
-  await capture('sign-in-wrong-password');
+  await capture('sign-in-wrong-password', { scrollTarget: signInButton });
 
   await phone.setControls({ network: 'none' });
   await signInButton.click();
   await expect(page.getByText('Network unavailable')).toBeVisible();
-  await capture('sign-in-offline');
+  await capture('sign-in-offline', { scrollTarget: signInButton });
 
   await phone.setControls({ network: 'wifi' });
   await refuseRequests(page, `${backend.url}/auth/login`, 429, 'rate_limited');
   await signInButton.click();
   await expect(page.getByText('Too many attempts')).toBeVisible();
-  await capture('sign-in-rate-limited');
+  await capture('sign-in-rate-limited', { scrollTarget: signInButton });
 
   await holdRequests(page, `${backend.url}/auth/login`);
   await signInButton.click();
   await expect(signInButton).toHaveAttribute('aria-busy', 'true');
-  await capture('sign-in-busy');
+  await capture('sign-in-busy', { scrollTarget: signInButton });
 });
 
 scene('sign-up', async ({ page, capture }) => {
@@ -62,7 +62,7 @@ scene('password reset', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(page.getByText('A new code is on its way')).toBeVisible();
-  await capture('reset-code');
+  await capture('reset-code', { scrollTarget: page.getByText('A new code is on its way') });
 
   await page.getByLabel('8-digit code').fill('1234 5678');
   await page.getByLabel('New password').fill('a long new password');
@@ -86,11 +86,13 @@ scene('account deletion', async ({ phone, page, backend, capture }) => {
   await passwordField.fill('not my password');
   await deleteButton.click();
   await expect(page.getByText('Wrong password.')).toBeVisible();
-  await capture('delete-account-wrong-password');
+  await capture('delete-account-wrong-password', { scrollTarget: passwordField });
 
   await passwordField.fill(password);
   await page.route(`${backend.url}/account`, async (route) => {
-    if (route.request().method() === 'DELETE') await capture('delete-account-progress');
+    if (route.request().method() === 'DELETE') {
+      await capture('delete-account-progress', { scrollTarget: passwordField });
+    }
     await route.continue();
   });
   await deleteButton.click();

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/runner/paths';
 import type { Locale } from '../../src/types/domain';
@@ -25,6 +25,8 @@ const LOCALES = selectValues<Locale>('LOCALES', ['en', 'ko', 'ja', 'es']);
 
 interface CaptureOptions {
   hasLandscape?: boolean;
+  /** Scrolled into view before each picture, because a small screen may have it below the fold. */
+  scrollTarget?: Locator;
 }
 
 /** Saves the page's current state in every theme, language and size, and checks it with axe. */
@@ -70,9 +72,11 @@ async function captureVariants(
   phone: Phone,
   sheetPage: Page,
   name: string,
-  { hasLandscape = false }: CaptureOptions,
+  { hasLandscape = false, scrollTarget }: CaptureOptions,
 ): Promise<void> {
   const { page } = phone;
+  // Resolved once, because the locator's text does not match in other languages.
+  const targetElement = await scrollTarget?.elementHandle();
   const sizes = SIZES.filter((size) => hasLandscape || size !== 'landscape');
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size]);
@@ -81,6 +85,7 @@ async function captureVariants(
       for (const locale of LOCALES) {
         await phone.updateSettings({ theme, locale });
         await waitUntilPainted(page);
+        await targetElement?.evaluate((node) => node.scrollIntoView({ block: 'center' }));
         const path = join(OUTPUT_DIRECTORY, name, `${size}-${theme}-${locale}.png`);
         images.push(await page.screenshot({ path, animations: 'disabled' }));
         if (size === sizes[0] && locale === LOCALES[0]) {
