@@ -59,12 +59,19 @@ scene('verify offline with a gap', async ({ phone, page, capture }) => {
   await expect(page.getByText('Awaiting confirmation')).toBeVisible();
   await expect(page.getByText(/^\d+\ss not recorded$/)).toBeVisible();
   await expect(getVerifyRows(page)).toHaveCount(2);
-  await capture('verify-awaiting');
+  await capture('verify-awaiting', { scrollTarget: getVerifyRows(page).first() });
 
   await page.evaluate(() => {
-    window.simulator.platform.files.hashFile = () => new Promise(() => {});
+    const { files } = window.simulator.platform;
+    const hashFile = files.hashFile.bind(files);
+    // Only the first file is hashed, so the verification stays in progress.
+    files.hashFile = (path) => {
+      files.hashFile = () => new Promise(() => {});
+      return hashFile(path);
+    };
   });
   await page.getByRole('button', { name: 'Verify again' }).click();
+  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
   await capture('verify-progress');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await capture('verify-cancelled');

@@ -11,7 +11,7 @@ export const verify = {
   progress: '{{completed}} of {{total}}',
   cancelled: {
     title: 'Check cancelled',
-    body: 'Your clips were not changed.',
+    body: 'Verify again to get a result.',
   },
   failed: 'The check could not finish',
   empty: {
@@ -48,7 +48,7 @@ export const verify = {
   },
   chain: {
     intact: 'Chain is unbroken',
-    intactDetail: 'No clip removed unnoticed, added or reordered',
+    intactDetail: 'No seal removed, added or reordered',
     broken: 'Chain is broken',
     brokenDetail: 'A seal was changed, removed or moved',
     forked: 'The server holds different seals',
@@ -83,7 +83,7 @@ export const verify = {
   gaps: {
     title_one: '{{count}} gap in the recording',
     title_other: '{{count}} gaps in the recording',
-    detail: '{{duration}} not recorded in all',
+    detail: '{{duration}} in total',
     row: '{{duration}} not recorded',
   },
   timeInconsistent: {

@@ -14,7 +14,7 @@ export const verify: Translation<typeof source> = {
   progress: '{{completed}} de {{total}}',
   cancelled: {
     title: 'Comprobación cancelada',
-    body: 'Tus clips no han cambiado.',
+    body: 'Repítela para obtener un resultado.',
   },
   failed: 'No se pudo terminar la comprobación',
   empty: {
@@ -41,7 +41,7 @@ export const verify: Translation<typeof source> = {
   },
   firstProblem: 'Primer problema: clip {{number}}, {{time}}',
   files: {
-    match: 'Los archivos coinciden con sus sellos',
+    match: 'Archivos y sellos coinciden',
     checked: '{{checked}} de {{total}} comprobados, {{size}}',
     none: 'No hay vídeos que comprobar en este teléfono',
     modified_one: 'Un clip no coincide con su sello',
@@ -51,7 +51,7 @@ export const verify: Translation<typeof source> = {
   },
   chain: {
     intact: 'La cadena está completa',
-    intactDetail: 'Ningún clip quitado a escondidas, añadido ni reordenado',
+    intactDetail: 'Ningún sello quitado, añadido ni movido',
     broken: 'La cadena está rota',
     brokenDetail: 'Un sello se cambió, se quitó o se movió',
     forked: 'El servidor tiene otros sellos',

@@ -14,7 +14,7 @@ export const verify: Translation<typeof source> = {
   progress: '{{completed}}/{{total}}',
   cancelled: {
     title: '検証をキャンセルしました',
-    body: 'クリップは変更されていません。',
+    body: '結果を見るには再検証してください。',
   },
   failed: '検証を完了できませんでした',
   empty: {
@@ -24,10 +24,10 @@ export const verify: Translation<typeof source> = {
   summary: {
     intact_other: '{{count}}件のクリップは録画時のままです。',
     modified: 'クリップ{{number}}は録画後に変更されています。',
-    missing: 'クリップ{{number}}の動画が、削除の記録がないまま失われています。',
+    missing: 'クリップ{{number}}の動画がありません。\n削除の記録もありません。',
     interrupted: 'クリップ{{number}}の途中で録画が中断されたため、動画がありません。',
     pruned_other: '{{count}}件のクリップはこの端末にありません。改変はありません。',
-    deleted_other: '{{count}}件のクリップが削除されています。改変はありません。',
+    deleted_other: '{{count}}件を削除済み。改変はありません。',
     inBackup_other:
       '{{count}}件のクリップがバックアップにあります。復元すると、ここで映像を検証できます。',
     notBackedUp_other:
@@ -44,7 +44,7 @@ export const verify: Translation<typeof source> = {
   },
   chain: {
     intact: 'チェーンに途切れなし',
-    intactDetail: '記録のない削除・追加・並べ替えはありません',
+    intactDetail: '封印の削除・追加・並べ替えなし',
     broken: 'チェーンが途切れています',
     brokenDetail: '封印が変更・削除・移動されています',
     forked: 'サーバーの封印と異なります',

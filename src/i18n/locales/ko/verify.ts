@@ -14,12 +14,12 @@ export const verify: Translation<typeof source> = {
   progress: '{{completed}}/{{total}}',
   cancelled: {
     title: '검증을 취소했습니다',
-    body: '클립은 변경되지 않았습니다.',
+    body: '결과를 보려면 다시 검증하세요.',
   },
   failed: '검증을 마치지 못했습니다',
   empty: {
     title: '아직 검증할 클립이 없습니다',
-    body: '주행을 녹화한 뒤 여기에서 봉인을 확인하세요.',
+    body: '주행을 녹화한 뒤 봉인을 확인하세요.',
   },
   summary: {
     intact_other: '클립 {{count}}개가 녹화된 그대로입니다.',
@@ -44,7 +44,7 @@ export const verify: Translation<typeof source> = {
   },
   chain: {
     intact: '체인이 이어져 있습니다',
-    intactDetail: '몰래 삭제, 추가되거나 순서가 바뀐 클립 없음',
+    intactDetail: '삭제, 추가되거나 순서가 바뀐 봉인 없음',
     broken: '체인이 끊어졌습니다',
     brokenDetail: '봉인이 변경, 삭제되거나 이동되었습니다',
     forked: '서버의 봉인과 다릅니다',
