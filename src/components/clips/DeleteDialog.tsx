@@ -44,7 +44,9 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
       onClose();
       onDeleted?.();
     }
-    return { label, variant: 'destructive', onPress: deleteSelection };
+    // A deletion that the backup can undo must not look like a permanent one.
+    const isReversible = hasBackup && !includesBackup && onlyCopyCount === 0;
+    return { label, variant: isReversible ? 'tinted' : 'destructive', onPress: deleteSelection };
   }
 
   const actions: ButtonProps[] = [];

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.ms },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   uploadIcon: { marginLeft: 'auto' },
-  menu: { top: 0, bottom: 0 },
+  menu: { top: 0 },
 });
