@@ -15,7 +15,7 @@ export const clips = {
     },
     protected: {
       title: 'No protected clips',
-      body: 'An impact or a tap on Protect keeps a clip out of the loop’s reach.',
+      body: 'An impact or a tap on Protect keeps a clip from being overwritten.',
     },
     notUploaded: {
       title: 'Nothing left to upload',
@@ -23,7 +23,7 @@ export const clips = {
     },
     recording: {
       title: 'Recording your first clip',
-      body: 'It appears here once it is sealed, within 30 seconds.',
+      body: 'It appears here within 30 seconds.',
     },
     showAll: 'Show all clips',
   },
@@ -77,8 +77,8 @@ export const clips = {
   uploadNow: {
     action: 'Upload now',
     title: 'Upload {{size}} now?',
-    body_one: '{{count}} clip goes first, on mobile data if there is no Wi-Fi.',
-    body_other: '{{count}} clips go first, on mobile data if there is no Wi-Fi.',
+    body_one: '{{count}} clip goes first. Without Wi-Fi, it uses mobile data.',
+    body_other: '{{count}} clips go first. Without Wi-Fi, they use mobile data.',
     offline: 'You’re offline. The upload starts as soon as there is a signal.',
   },
   delete: {

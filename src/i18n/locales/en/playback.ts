@@ -31,7 +31,7 @@ export const playback = {
     pruned: 'The loop removed this clip to make room. Its seal remains.',
     deleted: 'You deleted this clip. Its seal remains.',
     missing: 'The recording was cut off and this clip could not be saved.',
-    unplayable: 'This file can’t be played. Verify shows whether it was changed.',
+    unplayable: 'This file can’t be played.\nVerify shows whether it was changed.',
   },
   modifiedWarning: 'This clip no longer matches its seal.',
   protectTitle: 'Protection',

@@ -12,13 +12,13 @@ export const clips: Translation<typeof source> = {
   },
   empty: {
     all: {
-      title: 'Aún no hay grabaciones: empieza un trayecto',
+      title: 'Aún no hay grabaciones:\nempieza un trayecto',
       body: 'Tus trayectos aparecen aquí, sellados cada 30 segundos.',
       action: 'Ir a Grabar',
     },
     protected: {
       title: 'No hay clips protegidos',
-      body: 'Un impacto o un toque en Proteger evita que el bucle borre un clip.',
+      body: 'Un impacto o un toque en Proteger evita que un clip se sobrescriba.',
     },
     notUploaded: {
       title: 'No queda nada por subir',
@@ -26,7 +26,7 @@ export const clips: Translation<typeof source> = {
     },
     recording: {
       title: 'Grabando tu primer clip',
-      body: 'Aparecerá aquí en cuanto se selle, en 30 segundos como mucho.',
+      body: 'Aparecerá aquí en 30 segundos.',
     },
     showAll: 'Ver todos los clips',
   },
@@ -115,7 +115,7 @@ export const clips: Translation<typeof source> = {
     body: 'La descarga se comprueba con su sello y se protege para que el bucle no la borre.',
     action: 'Descargar {{size}}',
   },
-  importing: 'Buscando tus trayectos en la copia…',
+  importing: 'Buscando en tu copia…',
   importFailed:
     'Ahora no se puede acceder a tu copia. Sus trayectos aparecerán aquí en cuanto sea posible.',
 };

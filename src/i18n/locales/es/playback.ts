@@ -34,7 +34,7 @@ export const playback: Translation<typeof source> = {
     pruned: 'El bucle borró este clip para liberar espacio. Su sello se conserva.',
     deleted: 'Eliminaste este clip. Su sello se conserva.',
     missing: 'La grabación se cortó y no se pudo guardar este clip.',
-    unplayable: 'No se puede reproducir este archivo. Verifica si fue modificado.',
+    unplayable: 'No se puede reproducir este archivo.\nVerifica si fue modificado.',
   },
   modifiedWarning: 'Este clip ya no coincide con su sello.',
   protectTitle: 'Protección',

@@ -13,7 +13,7 @@ export const clips: Translation<typeof source> = {
   empty: {
     all: {
       title: '録画はまだありません\n走行を始めましょう',
-      body: '30秒ごとに封印した走行がここに並びます。',
+      body: '30秒ごとに封印した走行が並びます。',
       action: '録画画面へ',
     },
     protected: {
@@ -22,11 +22,11 @@ export const clips: Translation<typeof source> = {
     },
     notUploaded: {
       title: '未送信のクリップはありません',
-      body: 'この端末のクリップはすべてバックアップ済みです。',
+      body: 'すべてバックアップ済みです。',
     },
     recording: {
       title: '最初のクリップを録画中',
-      body: '30秒以内に封印され、ここに表示されます。',
+      body: '30秒以内にここに表示されます。',
     },
     showAll: 'すべてのクリップを表示',
   },
@@ -77,13 +77,13 @@ export const clips: Translation<typeof source> = {
   },
   uploadNow: {
     action: '今すぐ送信',
-    title: '今すぐ{{size}}を送信しますか？',
+    title: '{{size}}を送信しますか？',
     body_other:
       '{{count}}件のクリップを優先して送信します。Wi-Fiがない場合はモバイル通信を使います。',
     offline: 'オフラインです。接続され次第、送信します。',
   },
   delete: {
-    title_other: '{{count}}件のクリップを削除しますか？',
+    title_other: '{{count}}件を削除しますか？',
     body: '映像とGPS位置が削除されます。封印は残るため、検証では削除したことが表示されます。',
     protectedClip: 'このクリップは保護されています。証拠になる可能性があります。',
     protectedCount_other: 'うち{{count}}件は保護されています。証拠になる可能性があります。',
@@ -94,19 +94,19 @@ export const clips: Translation<typeof source> = {
     sharesUnknown:
       '現在、共有リンクを確認できません。バックアップを削除すると、この映像を含むリンクからも映像が消えます。',
     phone: 'この端末から削除',
-    phoneAndBackup: '端末とバックアップから削除',
+    phoneAndBackup: 'バックアップごと削除',
     backup: 'バックアップから削除',
     offline: 'オフラインです。バックアップは再接続したときに削除されます。',
     progressTitle: '削除中…',
     progress: '{{completed}} / {{total}}',
   },
-  protectedNotBackedUp_other: '保護したクリップ{{count}}件が未バックアップです',
+  protectedNotBackedUp_other: '保護中の{{count}}件が未バックアップ',
   restore: {
     title_other: 'バックアップから{{count}}件を復元',
     body: 'ダウンロードした映像を封印と照合し、上書きされないよう保護します。',
     action: '{{size}}をダウンロード',
   },
-  importing: 'バックアップ済みの走行を確認中…',
+  importing: 'バックアップを確認中…',
   importFailed:
     '現在バックアップに接続できません。接続できるようになると、保存済みの走行がここに表示されます。',
 };

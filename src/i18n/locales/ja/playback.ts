@@ -34,7 +34,7 @@ export const playback: Translation<typeof source> = {
     pruned: '容量確保のため上書きされました。封印は残っています。',
     deleted: 'このクリップは削除済みです。封印は残っています。',
     missing: '録画が中断され、このクリップは保存できませんでした。',
-    unplayable: 'このファイルは再生できません。改変の有無は検証で確認できます。',
+    unplayable: 'このファイルは再生できません。\n改変の有無は検証で確認できます。',
   },
   modifiedWarning: 'このクリップは封印と一致しません。',
   protectTitle: '保護',

@@ -12,8 +12,8 @@ export const clips: Translation<typeof source> = {
   },
   empty: {
     all: {
-      title: '아직 녹화가 없습니다 – 주행을 시작하세요',
-      body: '30초마다 봉인된 주행 기록이 여기에 표시됩니다.',
+      title: '아직 녹화가 없습니다\n주행을 시작하세요',
+      body: '30초마다 봉인된 주행이 표시됩니다.',
       action: '녹화하러 가기',
     },
     protected: {

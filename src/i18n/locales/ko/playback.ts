@@ -34,7 +34,7 @@ export const playback: Translation<typeof source> = {
     pruned: '공간 확보를 위해 정리된 클립입니다. 봉인은 남아 있습니다.',
     deleted: '삭제한 클립입니다. 봉인은 남아 있습니다.',
     missing: '녹화가 중단되어 이 클립을 저장하지 못했습니다.',
-    unplayable: '재생할 수 없는 파일입니다. 검증에서 변조 여부를 확인하세요.',
+    unplayable: '재생할 수 없는 파일입니다.\n검증에서 변조 여부를 확인하세요.',
   },
   modifiedWarning: '이 클립은 봉인과 일치하지 않습니다.',
   protectTitle: '보호',
