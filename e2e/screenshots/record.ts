@@ -117,6 +117,8 @@ scene('record: recovery', async ({ phone, page, capture }) => {
   await phone.advanceTime(2);
   await phone.killAndRelaunchApp();
   await waitForText(page, '1 impact on this trip');
+  // After a page load, Chromium draws a focus ring on Close until the first pointer event.
+  await page.getByRole('heading', { name: '1 impact on this trip' }).click();
   await capture('record-summary-recovered');
 });
 

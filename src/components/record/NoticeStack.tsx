@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm },
   notice: { maxWidth: 440 },
   toggle: {
-    alignSelf: 'center',
+    alignSelf: 'flex-start',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     marginTop: -6,

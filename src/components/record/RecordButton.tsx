@@ -21,6 +21,7 @@ export function RecordButton({ onPress }: RecordButtonProps) {
   const { state$ } = useServices().recording;
   const phase = useSelector(state$.phase);
   const segmentStartElapsedMs = useSelector(state$.segmentStartElapsedMs);
+  const isStalled = useSelector(state$.isStalled);
   const isBusy = phase === 'starting' || phase === 'stopping';
 
   const transition = useTransitionValue(phase === 'idle' ? 0 : 1);
@@ -37,7 +38,7 @@ export function RecordButton({ onPress }: RecordButtonProps) {
       <View style={StyleSheet.absoluteFill}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...RING} stroke={phase === 'idle' ? videoColors.text : videoColors.track} />
-          {phase === 'recording' && segmentStartElapsedMs !== null && (
+          {phase === 'recording' && !isStalled && segmentStartElapsedMs !== null && (
             <SealProgressArc ring={RING} segmentStartElapsedMs={segmentStartElapsedMs} />
           )}
         </Svg>

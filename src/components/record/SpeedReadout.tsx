@@ -26,7 +26,11 @@ export function SpeedReadout({ size }: SpeedReadoutProps) {
       aria-label={speedMps === null ? t('record.speedUnknown') : `${speed} ${speedUnit}`}
       style={styles.row}
     >
-      <Text variant="hero" color="onPrimary" style={size === 'large' && styles.large}>
+      <Text
+        variant="hero"
+        color={speedMps === null ? 'secondaryText' : 'onPrimary'}
+        style={size === 'large' && styles.large}
+      >
         {speed}
       </Text>
       <Text color="onPrimary" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}>

@@ -59,15 +59,6 @@ export function TripSummarySheet({ summary }: TripSummarySheetProps) {
           />
         ))}
         <BackupReminder segments={review.protectedSegments} onUploadNow={setUploadIds} />
-        {impacts.length > 1 && (
-          <Button
-            size="small"
-            variant="secondary"
-            icon={isAllReleased ? 'lock-closed-outline' : 'lock-open-outline'}
-            label={t(isAllReleased ? 'record.summary.protectAll' : 'record.summary.unprotectAll')}
-            onPress={() => review.decideImpacts(impactIds, isAllReleased ? 'keep' : 'release')}
-          />
-        )}
         <InlineError message={review.errorMessage} />
         <Card variant="list">
           {impacts.map((impact) => (
@@ -81,6 +72,15 @@ export function TripSummarySheet({ summary }: TripSummarySheetProps) {
             />
           ))}
         </Card>
+        {impacts.length > 1 && (
+          <Button
+            size="small"
+            variant="ghost"
+            icon={isAllReleased ? 'lock-closed-outline' : 'lock-open-outline'}
+            label={t(isAllReleased ? 'record.summary.protectAll' : 'record.summary.unprotectAll')}
+            onPress={() => review.decideImpacts(impactIds, isAllReleased ? 'keep' : 'release')}
+          />
+        )}
         <Button variant="secondary" label={t('common.done')} onPress={review.dismissSummary} />
       </View>
       {/* Nested, because iOS presents a second modal only from inside the first. */}
