@@ -28,7 +28,7 @@ describe('controls', () => {
   it('shows how much driving the loop keeps', async () => {
     await renderRecord();
 
-    expect(screen.getByText('Loop keeps 1 h 35 min')).toBeOnTheScreen();
+    expect(screen.getByText('Loop: 1 h 35 min')).toBeOnTheScreen();
   });
 
   it('shows the elapsed time, speed, GPS and sealed clips of a drive', async () => {

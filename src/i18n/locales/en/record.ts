@@ -14,7 +14,7 @@ export const record = {
     allow: 'No GPS · Allow',
   },
   freeStorage: '{{size}} free',
-  loopKeeps: 'Loop keeps {{duration}}',
+  loopKeeps: 'Loop: {{duration}}',
   sealedCount_one: '{{count}} clip sealed',
   sealedCount_other: '{{count}} clips sealed',
   speedUnknown: 'Speed unknown',

@@ -11,8 +11,8 @@ export const permissions: Translation<typeof source> = {
     action: 'Ir a mis clips',
   },
   camera: {
-    title: 'Deja que Roadseal vea la carretera',
-    body: 'La cámara graba tu trayecto en clips de 30 segundos, sellados para que cualquier cambio se note. No se guarda nada hasta que empiezas a grabar.',
+    title: 'Graba la carretera',
+    body: 'Tu trayecto se graba en clips de 30 segundos, sellados para que cualquier cambio se note. Nada se guarda hasta que empiezas.',
     note: 'Coloca el teléfono en horizontal para grabar más carretera.',
     allow: 'Permitir la cámara',
     denied: 'Roadseal no puede grabar sin la cámara. Permítela en los ajustes del teléfono.',

@@ -62,7 +62,7 @@ export const record: Translation<typeof source> = {
     body: 'Roadseal necesita la cámara para grabar tu trayecto. Tus clips guardados siguen aquí.',
   },
   microphoneDenied: {
-    title: 'El acceso al micrófono está desactivado',
+    title: 'Sin acceso al micrófono',
   },
   stayOnScreen: {
     title: 'Mantén Roadseal en pantalla',
@@ -115,8 +115,8 @@ export const record: Translation<typeof source> = {
       body: 'Roadseal no está grabando. Todo lo anterior está sellado.',
     },
     overheated: {
-      title: 'Detenida: el teléfono está muy caliente',
-      body: 'Todo lo anterior está sellado. Deja que se enfríe y vuelve a empezar.',
+      title: 'Grabación detenida por calor',
+      body: 'Todo lo anterior está sellado. Deja enfriar el teléfono y vuelve a empezar.',
     },
     failed: {
       title: 'La grabación se detuvo de forma inesperada',

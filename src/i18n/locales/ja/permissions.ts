@@ -55,14 +55,14 @@ export const permissions: Translation<typeof source> = {
     note: '設定で「バッテリー」を開き、「制限なし」を選んでください。',
   },
   dailyDriving: {
-    title: '1日にどのくらい運転しますか？',
+    title: '1日の運転時間は？',
     body: 'Roadsealはループ録画です。容量がいっぱいになると古いクリップから上書きされ、衝撃時のクリップは残ります。',
     option: '{{duration}}まで',
     size: '最大{{size}}を使用',
     exceedsFreeSpace: '{{size}}が必要（空きは{{free}}）',
   },
   mobileData: {
-    title: '保護したクリップをモバイル通信でもバックアップしますか？',
+    title: '保護クリップはモバイル通信でも送りますか？',
     body: '衝撃の検知時や「保護」のタップ時のクリップは保護され、上書きされません。ほかのクリップはWi-Fiでのみ送信します。',
     allow: 'はい、すぐに送信',
     allowDetail: '衝撃1回あたり約70 MB',

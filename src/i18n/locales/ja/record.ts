@@ -49,19 +49,19 @@ export const record: Translation<typeof source> = {
     title: '暗い画面',
   },
   setup: {
-    title: 'この端末で録画する準備をしましょう',
+    title: '録画の準備をしましょう',
     body: '1分ほどで終わります。',
     action: '録画を設定',
   },
   cameraDenied: {
-    title: 'カメラへのアクセスがオフです',
+    title: 'カメラの許可がオフです',
     body: '走行を録画するにはカメラが必要です。保存済みのクリップはそのまま残っています。',
   },
   microphoneDenied: {
-    title: 'マイクへのアクセスがオフです',
+    title: 'マイクの許可がオフです',
   },
   stayOnScreen: {
-    title: 'Roadsealを表示したままにしてください',
+    title: '録画中は画面をそのままに',
     body: 'iPhoneでは、画面に表示中のアプリしか撮影できません。アプリを切り替えたりロックしたりすると、クリップを封印してお知らせし、戻ると録画を再開します。',
     confirm: '了解して開始',
   },
@@ -73,7 +73,7 @@ export const record: Translation<typeof source> = {
     },
     protected: {
       title: '保護しました',
-      body: '現在とその前後のクリップは上書きされません。',
+      body: '現在と前後のクリップは上書きされません。',
     },
     saved: '走行を保存しました',
     microphonePaused: {
@@ -93,12 +93,12 @@ export const record: Translation<typeof source> = {
       body: '画質を下げて録画を続けます。直射日光を避けてください。',
     },
     storageLow: {
-      title: '空き容量が少なくなっています',
-      body: '保護されていない古いクリップから上書きして容量を確保します。',
+      title: '空き容量がわずかです',
+      body: '保護されていないクリップを古い順に上書きします。',
     },
     loopCrowded: {
-      title: '保護クリップが容量を圧迫しています',
-      body: '保持できる走行映像は残り{{duration}}です。',
+      title: '保護クリップが容量を圧迫',
+      body: '残せる映像は{{duration}}だけです。',
       action: '{{size}}に増やす',
     },
     clockAhead: {
@@ -107,10 +107,10 @@ export const record: Translation<typeof source> = {
     },
     storageFull: {
       title: '容量がいっぱいです – 空きを増やすか保護を解除してください',
-      body: '録画は停止しています。ここまでの映像はすべて封印済みです。',
+      body: '録画は停止しています。ここまでの映像は封印済みです。',
     },
     overheated: {
-      title: '高温のため録画を停止しました',
+      title: '高温のため録画を停止',
       body: 'ここまでの映像は封印済みです。端末を冷ましてから再開してください。',
     },
     failed: {
@@ -122,7 +122,7 @@ export const record: Translation<typeof source> = {
       body: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
     },
     recovered: {
-      title: '前回の録画が途中で止まりました',
+      title: '前回の録画は途中で終了',
       sealed: '録画中にRoadsealが終了しました。最後のクリップは復元して封印しました。',
       missing:
         '録画中にRoadsealが終了しました。最後のクリップは読み取れず、「欠落」と記録しました。',
@@ -133,9 +133,9 @@ export const record: Translation<typeof source> = {
   },
   summary: {
     keep: '残す',
-    keepDetail: '衝撃時のクリップを保護したままにします',
+    keepDetail: '衝撃時のクリップの保護を続けます',
     keepAround: '前後2分も残す',
-    keepAroundDetail: '警察によく求められる範囲まで保護します',
+    keepAroundDetail: '警察がよく求める範囲まで保護します',
     release: '解除',
     releaseDetail: 'ただの段差なら、保護を解除して上書きできるようにします',
     decision: '残す範囲',

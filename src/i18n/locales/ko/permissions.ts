@@ -63,7 +63,7 @@ export const permissions: Translation<typeof source> = {
   },
   mobileData: {
     title: '보호된 클립을 모바일 데이터로도 백업할까요?',
-    body: '충격이 감지되거나 ‘보호’를 누르면 그때의 클립이 보호되어 자동 정리되지 않습니다. 나머지 클립은 Wi-Fi에서만 백업합니다.',
+    body: '충격이 감지되거나 ‘보호’를 누르면 그때의 클립이 보호되어 자동 정리되지 않습니다. 나머지 클립은 항상 Wi-Fi에서만 백업합니다.',
     allow: '네, 바로 백업',
     allowDetail: '충격 1회당 약 70 MB',
     wait: '아니요, Wi-Fi에서만',

@@ -49,7 +49,7 @@ export const record: Translation<typeof source> = {
     title: '어두운 화면',
   },
   setup: {
-    title: '이 휴대폰으로 녹화하려면 설정하세요',
+    title: '녹화 설정이 필요합니다',
     body: '1분 정도 걸립니다.',
     action: '녹화 설정하기',
   },
@@ -61,7 +61,7 @@ export const record: Translation<typeof source> = {
     title: '마이크 접근이 꺼져 있습니다',
   },
   stayOnScreen: {
-    title: 'Roadseal을 화면에 띄워 두세요',
+    title: '앱을 화면에 띄워 두세요',
     body: 'iPhone에서는 화면에 떠 있는 앱만 촬영할 수 있습니다. 다른 앱으로 전환하거나 화면을 잠그면 클립을 봉인하고 알린 뒤, 돌아오면 녹화를 이어 갑니다.',
     confirm: '확인하고 시작',
   },
@@ -122,7 +122,7 @@ export const record: Translation<typeof source> = {
       body: '카메라를 쓰는 다른 앱을 닫고 다시 시도하세요.',
     },
     recovered: {
-      title: '지난 녹화가 도중에 끊겼습니다',
+      title: '지난 녹화가 끊겼습니다',
       sealed: '녹화 중에 Roadseal이 종료되었습니다. 마지막 클립은 복구해 봉인했습니다.',
       missing:
         '녹화 중에 Roadseal이 종료되었습니다. 마지막 클립은 읽을 수 없어 ‘누락됨’으로 표시했습니다.',
