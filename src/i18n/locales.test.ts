@@ -46,7 +46,7 @@ describe('plurals', () => {
     ['en', 2, '2 clips'],
     ['es', 1, '1 clip'],
     ['ko', 1, '클립 1개'],
-    ['ja', 1, '1件のクリップ'],
+    ['ja', 1, '1クリップ'],
   ])('words a count in %s: %i', (locale, count, expected) => {
     expect(createI18n(locale).t('common.clipCount', { count })).toBe(expected);
   });

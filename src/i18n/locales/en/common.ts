@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
-  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',

@@ -7,7 +7,6 @@ export const common: Translation<typeof source> = {
   cancel: 'Cancelar',
   close: 'Cerrar',
   continue: 'Continuar',
-  delete: 'Eliminar',
   dismiss: 'Descartar',
   done: 'Listo',
   loading: 'Cargando',

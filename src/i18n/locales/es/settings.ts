@@ -16,8 +16,7 @@ export const settings: Translation<typeof source> = {
     autoStart: 'Grabar al abrir',
     autoStartDescription: 'Empieza en cuanto abres Roadseal',
     loop: 'Espacio del bucle',
-    loopDescription:
-      'Aprox. {{duration}} de conducción; luego se sustituyen los clips más antiguos',
+    loopDescription: 'Aprox. {{duration}}; luego se sustituyen los clips más antiguos',
     lowerLoopTitle: '¿Reducir el bucle a {{size}}?',
     lowerLoopMessage:
       'Tus clips ocupan {{used}}. Los más antiguos sin proteger se borrarán del teléfono, aunque no tengan copia de seguridad.',
@@ -57,7 +56,7 @@ export const settings: Translation<typeof source> = {
     removed_other: 'Se quitaron {{count}} clips y se liberaron {{size}}.',
     nothingRemoved: 'No había clips sin proteger tan antiguos.',
     ruleSection: 'A partir de ahora',
-    rule: 'Quitar automáticamente',
+    rule: 'Limpieza automática',
     ruleOff: 'Nunca',
     ruleAfter: 'Tras {{age}}',
     ruleTitle: '¿Quitar siempre los clips tras {{age}}?',
@@ -90,9 +89,9 @@ export const settings: Translation<typeof source> = {
     signOutMessage: 'Tus clips se quedan en este teléfono para cuando vuelvas a iniciar sesión.',
     signOutRecording: 'La grabación en curso se detendrá.',
     signOutPending_one:
-      '{{count}} clip no tiene copia de seguridad y no la tendrá hasta que vuelvas a iniciar sesión.',
+      '{{count}} clip no tiene copia y no la tendrá hasta que vuelvas a iniciar sesión.',
     signOutPending_other:
-      '{{count}} clips no tienen copia de seguridad y no la tendrán hasta que vuelvas a iniciar sesión.',
+      '{{count}} clips no tienen copia y no la tendrán hasta que vuelvas a iniciar sesión.',
   },
   information: 'Información',
 };

@@ -26,7 +26,7 @@ export const auth: Translation<typeof source> = {
     title: 'アカウントを作成',
     message: 'アカウントでクリップをバックアップし、封印した時刻を証明します。',
     submit: '登録する',
-    consent: '続行すると、利用規約とプライバシーポリシーに同意したことになります。',
+    consent: '続行すると、利用規約とプライバシーポリシーに\n同意したことになります。',
   },
   resetRequest: {
     title: 'パスワードの再設定',
@@ -43,7 +43,7 @@ export const auth: Translation<typeof source> = {
   },
   fieldErrors: {
     email_required: 'メールアドレスを入力してください。',
-    email_invalid: 'name@example.com の形式で入力してください。',
+    email_invalid: 'name@example.com の形式にしてください。',
     password_required: 'パスワードを入力してください。',
     password_too_short: '8文字以上で入力してください。',
     password_too_long: '256文字以内で入力してください。',

@@ -7,7 +7,6 @@ export const common: Translation<typeof source> = {
   cancel: 'キャンセル',
   close: '閉じる',
   continue: '続ける',
-  delete: '削除',
   dismiss: 'メッセージを閉じる',
   done: '完了',
   loading: '読み込み中',
@@ -15,5 +14,5 @@ export const common: Translation<typeof source> = {
   showPassword: 'パスワードを表示',
   hidePassword: 'パスワードを隠す',
   language: '言語',
-  clipCount_other: '{{count}}件のクリップ',
+  clipCount_other: '{{count}}クリップ',
 };

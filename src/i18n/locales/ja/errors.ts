@@ -7,7 +7,7 @@ export const errors: Translation<typeof source> = {
   session_expired: 'ログインの有効期限が切れました。設定から再度ログインしてください。',
   rate_limited: '試行回数が多すぎます。数分待ってからお試しください。',
   invalid_credentials: 'メールアドレスまたはパスワードが違います。',
-  invalid_email: 'name@example.com の形式で入力してください。',
+  invalid_email: 'name@example.com の形式にしてください。',
   invalid_reset_code: 'コードが違うか、有効期限が切れています。',
   email_already_registered:
     'このメールアドレスは登録済みです。登録時の方法でログインしてください。',

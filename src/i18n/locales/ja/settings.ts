@@ -10,12 +10,12 @@ export const settings: Translation<typeof source> = {
     rear: '背面',
     front: '前面',
     audio: '音声を録音',
-    locked: '録画中は変更できません',
+    locked: '録画中は変更不可',
     microphoneMessage: '端末の設定でマイクを許可してから、音声の録音をオンにしてください。',
     autoStart: '起動時に録画',
     autoStartDescription: 'Roadsealを開くとすぐに開始します',
     loop: 'ループ容量',
-    loopDescription: '約{{duration}}の走行分。超えると古い順に上書き',
+    loopDescription: '約{{duration}}録画後、古い順に上書き',
     lowerLoopTitle: 'ループ容量を{{size}}に減らしますか？',
     lowerLoopMessage:
       '現在クリップは{{used}}を使用しています。保護していない古いクリップは、未バックアップでも端末から削除されます。',
@@ -83,7 +83,7 @@ export const settings: Translation<typeof source> = {
     },
     signOut: 'ログアウト',
     signOutTitle: 'ログアウトしますか？',
-    signOutMessage: 'クリップは次回のログインまでこの端末に残ります。',
+    signOutMessage: 'クリップはこの端末に残り、再ログインすると見られます。',
     signOutRecording: '現在の録画は停止します。',
     signOutPending_other:
       '{{count}}件のクリップが未バックアップです。再ログインするまでバックアップされません。',

@@ -7,7 +7,6 @@ export const common: Translation<typeof source> = {
   cancel: '취소',
   close: '닫기',
   continue: '계속',
-  delete: '삭제',
   dismiss: '알림 닫기',
   done: '완료',
   loading: '불러오는 중',

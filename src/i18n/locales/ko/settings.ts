@@ -15,7 +15,7 @@ export const settings: Translation<typeof source> = {
     autoStart: '앱 실행 시 녹화',
     autoStartDescription: 'Roadseal을 열면 바로 시작합니다',
     loop: '반복 녹화 공간',
-    loopDescription: '주행 약 {{duration}} 분량, 이후 오래된 클립부터 정리',
+    loopDescription: '약 {{duration}} 분량, 이후 오래된 클립부터 정리',
     lowerLoopTitle: '반복 녹화 공간을 {{size}}로 줄일까요?',
     lowerLoopMessage:
       '현재 클립이 {{used}}를 사용 중입니다. 보호되지 않은 오래된 클립은 백업 여부와 관계없이 휴대폰에서 삭제됩니다.',
@@ -83,7 +83,7 @@ export const settings: Translation<typeof source> = {
     },
     signOut: '로그아웃',
     signOutTitle: '로그아웃할까요?',
-    signOutMessage: '클립은 다음 로그인 때까지 이 휴대폰에 보관됩니다.',
+    signOutMessage: '클립은 이 휴대폰에 남아 있어 다시 로그인하면 볼 수 있습니다.',
     signOutRecording: '진행 중인 녹화가 중지됩니다.',
     signOutPending_other:
       '클립 {{count}}개가 백업되지 않았습니다. 다시 로그인할 때까지 백업되지 않습니다.',
