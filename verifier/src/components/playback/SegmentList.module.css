@@ -62,6 +62,18 @@
   text-align: center;
 }
 
+/* Leaves room for the hash beside the longest status chip. */
+@media (max-width: 359px) {
+  .row {
+    gap: 4px;
+    padding-inline: 12px;
+  }
+
+  .number {
+    min-width: 16px;
+  }
+}
+
 @media print {
   .card.card {
     display: none;

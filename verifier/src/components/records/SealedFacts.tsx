@@ -37,7 +37,9 @@ export function SealedFacts({ report }: Props) {
   ));
   const impactLines = report.manifest.impactEvents.map((event, index) => {
     const sample = findNearestSample(samples, Date.parse(event.t));
-    return <p key={index}>{sample ? <code>{formatSample(sample)}</code> : t('player.noGps')}</p>;
+    return (
+      <p key={index}>{sample ? <code>{formatSample(sample)}</code> : t('sealed.noPosition')}</p>
+    );
   });
   return (
     <Card title={t(result.status === 'modified' ? 'sealed.claimedTitle' : 'sealed.title')}>

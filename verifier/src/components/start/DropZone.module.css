@@ -8,6 +8,7 @@
   border-radius: var(--radius-large);
   background: var(--surface);
   text-align: center;
+  text-wrap: balance;
   transition:
     background-color 120ms,
     border-color 120ms;

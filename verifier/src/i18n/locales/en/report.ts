@@ -158,6 +158,7 @@ export const report = {
     lastConfirmation: 'Last confirmation',
     firstPosition: 'First position',
     atImpact: 'At the reported impact',
+    noPosition: 'No verified GPS position',
     lastPosition: 'Last position',
     gaps: 'Gaps',
     gap: '{{duration}} before clip {{number}}',

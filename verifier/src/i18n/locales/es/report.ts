@@ -159,6 +159,7 @@ export const report = {
     lastConfirmation: 'Última confirmación',
     firstPosition: 'Primera posición',
     atImpact: 'En el impacto declarado',
+    noPosition: 'Sin posición GPS verificada',
     lastPosition: 'Última posición',
     gaps: 'Interrupciones',
     gap: '{{duration}} antes del clip {{number}}',

@@ -148,6 +148,7 @@ export const report = {
     lastConfirmation: '最終確認',
     firstPosition: '最初の位置',
     atImpact: '申告された衝撃の時点',
+    noPosition: '検証済みの GPS 位置なし',
     lastPosition: '最後の位置',
     gaps: '録画の空白',
     gap: 'クリップ {{number}} の前に {{duration}}',

@@ -146,6 +146,7 @@ export const report = {
     lastConfirmation: '마지막 서버 확인',
     firstPosition: '첫 위치',
     atImpact: '보고된 충격 시점',
+    noPosition: '검증된 GPS 위치 없음',
     lastPosition: '마지막 위치',
     gaps: '녹화 공백',
     gap: '클립 {{number}} 앞 {{duration}}',
