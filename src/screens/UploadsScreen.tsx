@@ -24,7 +24,7 @@ import type { UploadItem } from '../services/uploads/types';
 export function UploadsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDayAndTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const isRecording = useIsRecording();
   const queue = useUploadQueue();
   const [selectedItem, setSelectedItem] = useState<UploadItem | null>(null);
@@ -79,7 +79,7 @@ export function UploadsScreen() {
       )}
       {selectedItem && (
         <ActionSheet
-          title={formatDayAndTime(selectedItem.startedAtMs, selectedItem.utcOffsetMinutes)}
+          title={formatTime(selectedItem.startedAtMs, selectedItem.utcOffsetMinutes)}
           options={[
             {
               icon: 'cloud-upload-outline',

@@ -28,7 +28,7 @@ export const uploads: Translation<typeof source> = {
     failed: '이유는 각 클립 아래에 표시됩니다',
   },
   progressLabel: '백업 진행률',
-  pauseAll: '모두 정지',
+  pauseAll: '일시정지',
   resume: '재개',
   retryFailed: '실패 재시도',
   backUpNow: '지금 백업',
@@ -36,7 +36,7 @@ export const uploads: Translation<typeof source> = {
   allowSleep: '화면 꺼짐 허용',
   freeSpace: '백업 공간 확보',
   nearlyFull: '백업 공간이 거의 찼습니다. {{total}} 중 {{used}} 사용 중입니다.',
-  protectedWaiting_other: '보호된 클립 {{count}}개가 이 휴대폰에만 있습니다.',
+  protectedWaiting_other: '보호된 클립 {{count}}개가 휴대폰에만 있습니다.',
   protectedRecording_other: '보호된 클립 {{count}}개는 아직 녹화 중이라 백업되지 않았습니다.',
   prunedBeforeBackup_other:
     '클립 {{count}}개가 백업되기 전에 자동 정리되었습니다. 반복 녹화 공간을 늘리면 업로드할 시간이 늘어납니다.',
