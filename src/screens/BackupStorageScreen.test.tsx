@@ -19,7 +19,7 @@ it.each([
 
   await pressControl(age, 'radio');
   await pressControl('Remove from backup');
-  await pressControl('Delete');
+  await pressControl('Remove from backup');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export function BackupCleanupCard() {
           actions={[
             {
               variant: 'destructive',
-              label: t('common.delete'),
+              label: t('settings.cleanup.remove'),
               isBusy: cleanup.isBusy,
               onPress: cleanup.run,
             },
