@@ -56,8 +56,12 @@ scene('export offline', async ({ phone, page, capture }) => {
   await page.getByRole('button', { name: /^Evidence ZIP/ }).click();
   await expect(page.getByText('Preparing the file…')).toBeVisible();
   await capture('export-progress');
+});
 
+scene('shared links offline', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.setControls({ network: 'none' });
   await phone.navigate('/shares');
-  await expect(page.getByText('Your links could not be loaded')).toBeVisible();
+  await expect(page.getByText('Couldn’t load your links')).toBeVisible();
   await capture('shares-offline');
 });

@@ -28,7 +28,7 @@ it('loads the links on a retry after a failure', async () => {
   const services = await createTestServices();
   services.api.failOnCall('listShares', 1);
   await renderScreen('/shares', { services });
-  expect(screen.getByText('Your links could not be loaded')).toBeVisible();
+  expect(screen.getByText('Couldn’t load your links')).toBeVisible();
 
   await pressControl('Try again');
 

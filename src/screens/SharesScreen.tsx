@@ -19,7 +19,7 @@ export function SharesScreen() {
       {query.status === 'failed' && (
         <EmptyState
           icon="cloud-offline-outline"
-          tone="warning"
+          tone="neutral"
           title={t('shares.failed')}
           message={query.errorMessage}
           action={{ label: t('common.retry'), onPress: query.restart }}

@@ -28,18 +28,18 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <View style={styles.texts}>
+      <View style={styles.summary}>
+        <View style={[styles.row, styles.heading]}>
           <Text isBold>{formatDayAndTime(share.startedAt, getTripOffset(share.tripId))}</Text>
-          <Text variant="caption" color="secondaryText">
-            {t('common.clipCount', { count: share.lastIndex - share.firstIndex + 1 })}
-            {' · '}
-            {isActive
-              ? t('shares.expires', { date: formatDate(share.expiresAt) })
-              : t('shares.created', { date: formatDate(share.createdAt) })}
-          </Text>
+          <Chip label={t(`shares.status.${share.status}`)} {...STATUS_APPEARANCE[share.status]} />
         </View>
-        <Chip label={t(`shares.status.${share.status}`)} {...STATUS_APPEARANCE[share.status]} />
+        <Text variant="caption" color="secondaryText">
+          {t('common.clipCount', { count: share.lastIndex - share.firstIndex + 1 })}
+          {' · '}
+          {isActive
+            ? t('shares.expires', { date: formatDate(share.expiresAt) })
+            : t('shares.created', { date: formatDate(share.createdAt) })}
+        </Text>
       </View>
       <InlineError message={sending.errorMessage} />
       {isActive && (
@@ -68,6 +68,7 @@ export function ShareCard({ share, onRevoke }: ShareCardProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, minWidth: 150 },
+  summary: { gap: spacing.xs },
+  heading: { justifyContent: 'space-between' },
   button: { flexGrow: 1, minWidth: 120 },
 });

@@ -6,7 +6,7 @@ export const exportScreen = {
     incident: '±2 minutes',
     trip: 'Whole trip',
   },
-  routeNotice: 'The reviewer sees this part of your route and no more.',
+  routeNotice: 'The reviewer sees only this part of your route.',
   verdict: {
     pass: 'The reviewer will see: Intact',
     warn: 'The reviewer will see a caution',
@@ -37,7 +37,7 @@ export const exportScreen = {
   file: {
     section: 'Send a file',
     bundle: 'Evidence ZIP',
-    bundleBody: 'Original videos, seals, route and how to check them',
+    bundleBody: 'Original videos, seals, route and instructions',
     download: 'Downloads {{size}} from your backup first',
     video: 'Video only',
     videoBody: 'Clip {{number}} without its seal, for portals that take nothing else',

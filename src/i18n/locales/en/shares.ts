@@ -20,5 +20,5 @@ export const shares = {
     title: 'No shared links',
     body: 'Open a clip and tap Export to give an insurer a link.',
   },
-  failed: 'Your links could not be loaded',
+  failed: 'Couldn’t load your links',
 };

@@ -7,7 +7,7 @@ export const exportScreen: Translation<typeof source> = {
     label: 'Qué exportar',
     segment: 'Este clip',
     incident: '±2 minutos',
-    trip: 'Todo el trayecto',
+    trip: 'Trayecto',
   },
   routeNotice: 'Quien lo revise solo verá este tramo de tu ruta.',
   verdict: {
@@ -40,7 +40,7 @@ export const exportScreen: Translation<typeof source> = {
   file: {
     section: 'Enviar un archivo',
     bundle: 'ZIP de pruebas',
-    bundleBody: 'Vídeos originales, sellos, ruta y cómo comprobarlos',
+    bundleBody: 'Vídeos originales, sellos, ruta e instrucciones',
     download: 'Antes descarga {{size}} de tu copia',
     video: 'Solo el vídeo',
     videoBody: 'El clip {{number}} sin sello, para portales que no admiten otra cosa',

@@ -11,12 +11,12 @@ export const exportScreen: Translation<typeof source> = {
   },
   routeNotice: '相手に見えるのはこの区間のルートだけです。',
   verdict: {
-    pass: '相手には「改変なし」と表示されます',
+    pass: '相手への表示：改変なし',
     warn: '相手には注意事項が表示されます',
     fail: '相手には検証失敗と表示されます',
     withoutVideo_other: '{{count}}件のクリップに動画がありません',
     gpsWithheld: '一部のGPS位置が残っていません',
-    offline: 'サーバーがクリップを確認できるよう、インターネットに接続してください。',
+    offline: 'サーバーでの確認にはインターネット接続が必要です。',
     details: '詳細を見る',
   },
   link: {

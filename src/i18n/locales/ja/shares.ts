@@ -15,7 +15,7 @@ export const shares: Translation<typeof source> = {
   created: '{{date}}に作成',
   revoke: {
     action: '無効にする',
-    title: 'このリンクを無効にしますか？',
+    title: 'リンクを無効にしますか？',
     body: 'リンクはすぐに使えなくなります。ダウンロード済みのファイルは相手の手元に残ります。',
     confirm: 'リンクを無効にする',
   },
