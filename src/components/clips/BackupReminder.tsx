@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Segment } from '../../services/segments/types';
 import { spacing } from '../../theme';
 import { isAwaitingUpload } from '../../utils/segmentStatus';
 import { Button, Icon, Text } from '../ui';
+
+const MESSAGE_BASE_WIDTH = 130;
 
 interface BackupReminderProps {
   segments: readonly Segment[];
@@ -15,6 +23,7 @@ interface BackupReminderProps {
 /** Says how many protected segments have no backup. Nothing is drawn when all have one. */
 export function BackupReminder({ segments, onUploadNow, style }: BackupReminderProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const atRisk = segments.filter(
     ({ isProtected, uploadState }) => isProtected && uploadState !== 'uploaded',
   );
@@ -25,7 +34,7 @@ export function BackupReminder({ segments, onUploadNow, style }: BackupReminderP
 
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MESSAGE_BASE_WIDTH * fontScale }]}>
         <Icon name="cloud-offline" size={18} color="warning" />
         <Text variant="caption" color="warning" isBold style={styles.text}>
           {t('clips.protectedNotBackedUp', { count: atRisk.length })}
@@ -46,6 +55,12 @@ export function BackupReminder({ segments, onUploadNow, style }: BackupReminderP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1, minWidth: 130, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
 });

@@ -35,7 +35,7 @@ export function TransportControls({
 
   return (
     <View style={styles.row}>
-      <Text variant="caption" color="secondaryText" style={styles.side}>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.side}>
         {position} / {formatTimer(segment.durationMs)}
       </Text>
       <IconButton

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Gap } from '../../evidence';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,6 +10,8 @@ import { spacing } from '../../theme';
 import { formatUpperBound } from '../../utils/verificationText';
 import { ChainStatusChip } from '../clips/ChainStatusChip';
 import { CardSlice, Icon, Text, Touchable } from '../ui';
+
+const TEXTS_BASE_WIDTH = 110;
 
 interface VerifiedSegmentRowProps {
   result: VerifiedSegment;
@@ -31,6 +33,7 @@ export function VerifiedSegmentRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
@@ -48,7 +51,7 @@ export function VerifiedSegmentRow({
         <Text variant="label" color="secondaryText" isBold style={styles.number}>
           {result.index + 1}
         </Text>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: TEXTS_BASE_WIDTH * fontScale }]}>
           <Text variant="label" isBold>
             {time}
           </Text>
@@ -78,5 +81,5 @@ const styles = StyleSheet.create({
     padding: spacing.ms,
   },
   number: { minWidth: spacing.lg + spacing.xs },
-  texts: { flex: 1, minWidth: 110 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
