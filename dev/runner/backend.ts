@@ -2,8 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import getPort from 'get-port';
-
+import { findFreePort } from './findFreePort';
 import { createTemporaryDatabase } from './database';
 import { GOOGLE_CLIENT_ID } from './googleIdToken';
 import { buildGoServer, startGoServer, type GoServer, type GoServerOptions } from './goServer';
@@ -67,7 +66,7 @@ export function startTemporaryBackend(env?: Record<string, string>): Promise<Bac
     teardown.addStep(database.drop);
     const stateDirectory = await mkdtemp(join(tmpdir(), 'roadseal-'));
     teardown.addStep(() => rm(stateDirectory, { recursive: true }));
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = await findFreePort();
     const backend = await startBackend({ databaseUrl: database.url, stateDirectory, port, env });
     teardown.addStep(backend.stop);
     return backend;

@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import { findFreePort } from './findFreePort';
 
 export interface ReceivedMail {
   to: string[];
@@ -23,7 +23,7 @@ interface MailServerOptions {
 
 /** Starts an SMTP server on loopback that keeps mail instead of delivering it. */
 export async function startMailServer(options: MailServerOptions): Promise<MailServer> {
-  const inboxPort = options.inboxPort ?? (await getPort({ host: '127.0.0.1' }));
+  const inboxPort = options.inboxPort ?? (await findFreePort());
   // MailDev can be imported only as an ES module, and this file is loaded as CommonJS.
   const { MailDev } = await import('maildev');
   const mailDev = new MailDev({
