@@ -76,3 +76,15 @@ scene('verify offline with a gap', async ({ phone, page, capture }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await capture('verify-cancelled');
 });
+
+scene('verify after the loop, confirmed late', async ({ phone, page, capture }) => {
+  await phone.signUp();
+  await phone.updateSettings({ loopCapMB: 1024 });
+  await phone.setControls({ network: 'cellular', paddingBytes: 90 * 1024 ** 2 });
+  await page.evaluate(() => window.simulator.hardware.clock.setWallClockMs(Date.now() - 3_600_000));
+  const [first] = await phone.recordDrive({ seconds: 390 });
+  await phone.navigate(`/verify?tripId=${first?.tripId}`);
+  await expect(page.getByRole('heading', { name: 'Pruned' })).toBeVisible();
+  await expect(page.getByText('Confirmed late')).toBeVisible();
+  await capture('verify-pruned-delayed');
+});
