@@ -209,6 +209,14 @@ describe('notices', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('says Stopped instead of Ready after a failure', async () => {
+    const services = await renderDrive();
+
+    await simulateRecorder(services, (recorder) => recorder.simulateStop('storage_full'));
+
+    expect(screen.getByRole('timer', { hidden: true })).toHaveTextContent('Stopped');
+  });
+
   it('reports a clip recovered after a crash', async () => {
     const crashed = await createTestServices();
     await startTrip(crashed);

@@ -9,14 +9,15 @@ import { Text } from '../ui';
 import { OVERLAY_MAX_FONT_SCALE } from './overlayMetrics';
 import { RecordingTimer } from './RecordingTimer';
 
-/** Says REC only while video is really being written. */
+/** Says REC only while video is really being written, and never Ready beside a failure. */
 export function PhasePill() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { state$ } = useServices().recording;
+  const { state$, stopReason$ } = useServices().recording;
   const startElapsedMs = useSelector(state$.tripStartElapsedMs);
   const status = useSelector(() => {
     const { phase, interruption, isStalled } = state$.get();
+    if (phase === 'idle' && stopReason$.get() !== null) return 'failed';
     return phase === 'recording' && (interruption !== null || isStalled) ? 'interrupted' : phase;
   });
 

@@ -5,6 +5,7 @@ export const record = {
     recording: 'REC {{elapsed}}',
     interrupted: 'Paused',
     stopping: 'Sealing…',
+    failed: 'Stopped',
   },
   gps: {
     good: 'GPS ±{{accuracy}}',

@@ -8,6 +8,7 @@ export const record: Translation<typeof source> = {
     recording: 'REC {{elapsed}}',
     interrupted: 'En pausa',
     stopping: 'Sellando…',
+    failed: 'Detenido',
   },
   gps: {
     good: 'GPS ±{{accuracy}}',

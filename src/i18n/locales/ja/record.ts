@@ -8,6 +8,7 @@ export const record: Translation<typeof source> = {
     recording: 'REC {{elapsed}}',
     interrupted: '一時停止中',
     stopping: '封印中…',
+    failed: '停止中',
   },
   gps: {
     good: 'GPS ±{{accuracy}}',

@@ -8,6 +8,7 @@ export const record: Translation<typeof source> = {
     recording: 'REC {{elapsed}}',
     interrupted: '일시정지됨',
     stopping: '봉인 중…',
+    failed: '중지됨',
   },
   gps: {
     good: 'GPS ±{{accuracy}}',
