@@ -61,7 +61,8 @@ export function DeleteDialog({ selection, onClose, onDeleted }: DeleteDialogProp
       icon="trash-outline"
       tone="error"
       title={t('clips.delete.title', { count: segmentCount })}
-      message={t('clips.delete.body')}
+      // The share warning replaces the general text: a small phone has no room for both.
+      message={shareCount > 0 ? undefined : t('clips.delete.body')}
       errorMessage={deletion.errorMessage}
       actions={actions}
       onClose={onClose}

@@ -10,8 +10,8 @@ import { InlineError } from './InlineError';
 import { ModalPanel } from './ModalPanel';
 import { PanelHeading } from './PanelHeading';
 
-/** In a shorter window, the icon would push the closing button out of view. */
-const MIN_HEIGHT_FOR_ICON = 600;
+/** A shorter window has no room for the icon and the full padding. */
+const MIN_FULL_LAYOUT_HEIGHT = 600;
 
 interface DialogProps {
   title: string;
@@ -21,8 +21,8 @@ interface DialogProps {
   errorMessage?: string | null;
   /** Stacked above the closing button. The dialog cannot be closed while one is busy. */
   actions?: ButtonProps[];
-  /** The label of the closing button: "Cancel" by default, and null for no such button. */
-  closeLabel?: string | null;
+  /** The label of the closing button, which never scrolls out of view. "Cancel" by default. */
+  closeLabel?: string;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -41,13 +41,30 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const isIconVisible = height / fontScale >= MIN_HEIGHT_FOR_ICON;
+  const isShortWindow = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const isBusy = actions.some((action) => action.isBusy);
+  const padding = isShortWindow ? spacing.md : spacing.lg;
+
+  const footer = (
+    <View style={[styles.footer, { paddingHorizontal: padding, paddingBottom: padding }]}>
+      <Button
+        variant="secondary"
+        label={closeLabel ?? t('common.cancel')}
+        isDisabled={isBusy}
+        onPress={onClose}
+      />
+    </View>
+  );
 
   return (
-    <ModalPanel label={title} position="center" onClose={() => !isBusy && onClose()}>
-      <View style={styles.content}>
-        {icon && isIconVisible && <IconTile icon={icon} tone={tone} size="medium" />}
+    <ModalPanel
+      label={title}
+      position="center"
+      footer={footer}
+      onClose={() => !isBusy && onClose()}
+    >
+      <View style={[styles.content, { paddingHorizontal: padding, paddingTop: padding }]}>
+        {icon && !isShortWindow && <IconTile icon={icon} tone={tone} size="medium" />}
         <PanelHeading title={title} message={message} />
         {children}
         <InlineError message={errorMessage} />
@@ -55,14 +72,6 @@ export function Dialog({
           {actions.map((action) => (
             <Button key={action.label} isDisabled={isBusy && !action.isBusy} {...action} />
           ))}
-          {closeLabel !== null && (
-            <Button
-              variant="secondary"
-              label={closeLabel ?? t('common.cancel')}
-              isDisabled={isBusy}
-              onPress={onClose}
-            />
-          )}
         </View>
       </View>
     </ModalPanel>
@@ -70,6 +79,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.md },
+  content: { gap: spacing.md },
   buttons: { gap: spacing.sm },
+  footer: { paddingTop: spacing.sm },
 });

@@ -12,13 +12,15 @@ interface ModalPanelProps {
   position: 'center' | 'bottom';
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view while `children` scroll. */
+  footer?: ReactNode;
 }
 
 /**
  * A scrollable panel over a scrim, open while mounted. It animates its own entry and has no exit
  * animation, because iOS refuses to present a modal while another one is still animating out.
  */
-export function ModalPanel({ label, position, onClose, children }: ModalPanelProps) {
+export function ModalPanel({ label, position, onClose, children, footer }: ModalPanelProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const entry = useTransitionValue(1, 0);
@@ -50,6 +52,7 @@ export function ModalPanel({ label, position, onClose, children }: ModalPanelPro
           ]}
         >
           <ScrollView bounces={false}>{children}</ScrollView>
+          {footer}
         </Animated.View>
         <View aria-hidden style={styles.backdrop}>
           <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

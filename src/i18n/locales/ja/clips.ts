@@ -85,7 +85,7 @@ export const clips: Translation<typeof source> = {
   delete: {
     title_other: '{{count}}件を削除しますか？',
     body: '映像とGPS位置が削除されます。封印は残るため、検証では削除したことが表示されます。',
-    protectedClip: 'このクリップは保護されています。証拠になる可能性があります。',
+    protectedClip: '保護されたクリップです。証拠になる可能性があります。',
     protectedCount_other: 'うち{{count}}件は保護されています。証拠になる可能性があります。',
     onlyCopy: 'バックアップがないため、元に戻せません。',
     someOnlyCopy_other: '{{count}}件はバックアップがないため復元できません。',
