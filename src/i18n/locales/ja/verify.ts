@@ -26,7 +26,7 @@ export const verify: Translation<typeof source> = {
     modified: 'クリップ{{number}}は録画後に変更されています。',
     missing: 'クリップ{{number}}の動画がありません。\n削除の記録もありません。',
     interrupted: 'クリップ{{number}}の途中で録画が中断されたため、動画がありません。',
-    pruned_other: '{{count}}件のクリップはこの端末にありません。改変はありません。',
+    pruned_other: '{{count}}件のクリップはこの端末にありません。\n改変はありません。',
     deleted_other: '{{count}}件を削除済み。改変はありません。',
     inBackup_other:
       '{{count}}件のクリップがバックアップにあります。復元すると、ここで映像を検証できます。',
