@@ -7,7 +7,8 @@ import { findGo } from './prerequisites';
 if (!process.env.TEST_S3_ENDPOINT)
   console.log('TEST_S3_ENDPOINT is not set: S3 tests are skipped.');
 
-const { status } = spawnSync(findGo(), ['-C', 'server', 'test', '-race', './...'], {
+// -count=1 disables Go's result cache, which tracks neither PostgreSQL nor the TEST_S3_ variables.
+const { status } = spawnSync(findGo(), ['-C', 'server', 'test', '-race', '-count=1', './...'], {
   stdio: 'inherit',
   env: { ...process.env, DATABASE_URL: replaceDatabaseName(getDatabaseUrl(), 'postgres') },
 });
