@@ -1,12 +1,11 @@
 import { useCallback, useState } from 'react';
 
 import type { SegmentFilter, SegmentsService } from '../services/segments/types';
-import { listClipItems } from '../utils/clipListItems';
+import { CLIP_PAGE_SIZE, isExpandedByDefault, listClipItems } from '../utils/clipListItems';
 import { useAsyncAction } from './useAsyncAction';
+import { useHasTrips } from './useHasTrips';
 import { useSegmentsQuery } from './useSegmentsQuery';
 import { useServices } from './useServices';
-
-const PAGE_SIZE = 50;
 
 /** The rows of Clips, read from the database a page at a time. */
 export function useClipList() {
@@ -14,7 +13,7 @@ export function useClipList() {
   // Another phone may have backed up trips since this one signed in.
   const refresh = useAsyncAction(() => backup.importTrips());
   const [filter, setFilter] = useState<SegmentFilter>('all');
-  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
+  const [itemLimit, setItemLimit] = useState(CLIP_PAGE_SIZE);
   const [isExpandedByTripId, setIsExpandedByTripId] = useState<Record<string, boolean>>({});
 
   const items = useSegmentsQuery(
@@ -23,20 +22,17 @@ export function useClipList() {
         listClipItems(segments, {
           filter,
           itemLimit,
-          // Protected segments are few, and they are what the driver has come to find.
           isTripExpanded: ({ id }, tripIndex) =>
-            isExpandedByTripId[id] ?? (tripIndex === 0 || filter === 'protected'),
+            isExpandedByTripId[id] ?? isExpandedByDefault(tripIndex, filter),
         }),
       [filter, isExpandedByTripId, itemLimit],
     ),
   );
-  const hasTrips = useSegmentsQuery(
-    (segments) => segments.listTrips('all', { limit: 1 }).length > 0,
-  );
+  const hasTrips = useHasTrips();
 
   function selectFilter(nextFilter: SegmentFilter) {
     setFilter(nextFilter);
-    setItemLimit(PAGE_SIZE);
+    setItemLimit(CLIP_PAGE_SIZE);
     setIsExpandedByTripId({});
   }
 
@@ -47,7 +43,7 @@ export function useClipList() {
   );
 
   function loadNextPage() {
-    if (items.length === itemLimit) setItemLimit(itemLimit + PAGE_SIZE);
+    if (items.length === itemLimit) setItemLimit(itemLimit + CLIP_PAGE_SIZE);
   }
 
   return { filter, items, hasTrips, refresh, selectFilter, setTripExpanded, loadNextPage };

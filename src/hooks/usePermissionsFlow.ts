@@ -5,7 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import type { PermissionName } from '../services/platform';
 import { suggestLoopCapMB } from '../services/segments/loopCapacity';
 import { useAsyncAction } from './useAsyncAction';
-import { useSegmentsQuery } from './useSegmentsQuery';
+import { useHasTrips } from './useHasTrips';
 import { useServices } from './useServices';
 
 const PERMISSION_STEPS = [
@@ -33,9 +33,7 @@ export function usePermissionsFlow() {
   const statuses = useSelector(() => ({ ...permissions.statuses$.get() }));
   const isDeferred = useSelector(settings.settings$.isOnboardingDeferred);
   // Nothing is recorded before this flow ends, so every trip comes from the backup.
-  const hasTrips = useSegmentsQuery(
-    (segments) => segments.listTrips('all', { limit: 1 }).length > 0,
-  );
+  const hasTrips = useHasTrips();
   const { canRecordInBackground } = platform.recorder;
 
   // Fixed at the start, so that a granted permission keeps its step number.

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import type { LiveProtection } from '../services/recording/types';
 import { BYTES_PER_SEGMENT } from '../services/segments/loopCapacity';
 import type { SegmentsService } from '../services/segments/types';
+import { isCellularAllowed } from '../services/uploads/uploadRules';
 import { useAsyncAction } from './useAsyncAction';
 import { useNetworkType } from './useNetworkType';
 import { useSegmentsQuery } from './useSegmentsQuery';
@@ -13,10 +14,7 @@ import { useServices } from './useServices';
 export function useProtectedUpload({ tripId, unsealedIndexes }: LiveProtection) {
   const { settings, uploads } = useServices();
   const isCellular = useNetworkType() === 'cellular';
-  const isWifiRequired = useSelector(() => {
-    const { isWifiOnly, isCellularAllowedForProtected } = settings.settings$.get();
-    return isWifiOnly && !isCellularAllowedForProtected;
-  });
+  const isWifiRequired = useSelector(() => !isCellularAllowed(settings.settings$.get(), true));
   const sealedIds = useSegmentsQuery(
     useCallback(
       (segments: SegmentsService) => segments.listSegments(tripId, 'protected').map(({ id }) => id),

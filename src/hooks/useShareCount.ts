@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import type { Segment } from '../services/segments/types';
+import { containsIndex } from '../utils/indexRange';
 import { useAsyncQuery } from './useAsyncQuery';
 import { useServices } from './useServices';
 
@@ -18,10 +19,8 @@ export function useShareCount(segments: readonly Segment[]) {
 
   const activeShares =
     refresh.result?.filter(({ status }) => status === 'active') ?? cache.result ?? [];
-  const shareCount = activeShares.filter(({ tripId, firstIndex, lastIndex }) =>
-    segments.some(
-      (row) => row.tripId === tripId && firstIndex <= row.index && row.index <= lastIndex,
-    ),
+  const shareCount = activeShares.filter((share) =>
+    segments.some(({ tripId, index }) => tripId === share.tripId && containsIndex(share, index)),
   ).length;
   return { shareCount, isUnconfirmed: refresh.status === 'failed' };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { SummaryImpact, TripSummary } from '../services/recording/types';
+import { findStrongestImpact } from '../telemetry';
 import { useAsyncAction } from './useAsyncAction';
 import { useSegmentsQuery } from './useSegmentsQuery';
 import { useServices } from './useServices';
@@ -11,9 +12,7 @@ export function useTripSummary({ trip, impacts }: TripSummary) {
     segments.listSegments(trip.id, 'protected'),
   );
   // A rough road lists dozens of impacts, and the strongest is the likeliest to matter.
-  const [expandedImpactId, setExpandedImpactId] = useState(
-    () => [...impacts].sort((first, second) => second.peakG - first.peakG)[0]?.id,
-  );
+  const [expandedImpactId, setExpandedImpactId] = useState(() => findStrongestImpact(impacts)?.id);
 
   const decision = useAsyncAction((impactIds: string[], value: SummaryImpact['decision']) => {
     recording.decideImpacts(impactIds, value);

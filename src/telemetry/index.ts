@@ -1,3 +1,4 @@
+export { findStrongestImpact } from './impacts';
 export { buildRoutePath, createProjection, type Projection } from './projection';
 export { buildRouteLines, getRouteDistanceM } from './route';
 export { convertGpsSample, findNearestSample, type TelemetrySample } from './samples';

@@ -1,6 +1,8 @@
 import type { Segment, SegmentFilter, SegmentsService, Trip } from '../services/segments/types';
 import { findImpactRelation, type ImpactRelation } from './impactRelation';
 
+export const CLIP_PAGE_SIZE = 50;
+
 export type ClipListItem =
   | { type: 'trip'; key: string; trip: Trip; isExpanded: boolean }
   | {
@@ -17,6 +19,11 @@ interface ClipListQuery {
   /** The most rows to read. */
   itemLimit: number;
   isTripExpanded: (trip: Trip, tripIndex: number) => boolean;
+}
+
+/** Protected segments are few, and they are what the driver has come to find. */
+export function isExpandedByDefault(tripIndex: number, filter: SegmentFilter): boolean {
+  return tripIndex === 0 || filter === 'protected';
 }
 
 /** Flattens trips and their segments into one list, so that a long trip is virtualized too. */

@@ -1,5 +1,6 @@
 import { getSegmentRange } from '../evidence';
 import type { ImpactEvent, Segment } from '../services/segments/types';
+import { containsIndex } from './indexRange';
 
 /** Where a segment lies relative to the impact that protects it. */
 export interface ImpactRelation {
@@ -15,9 +16,7 @@ export function listProtectingImpacts(
   const indexes = segments.filter((row) => row.protectReason === 'impact').map((row) => row.index);
   return impacts
     .filter(({ decision }) => decision !== 'release')
-    .filter(({ firstIndex, lastIndex }) =>
-      indexes.some((index) => firstIndex <= index && index <= lastIndex),
-    )
+    .filter((impact) => indexes.some((index) => containsIndex(impact, index)))
     .sort((left, right) => right.peakG - left.peakG);
 }
 

@@ -5,7 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import type { TimelineImpact } from '../../hooks/useTripTimeline';
-import { buildSpeedGraph, type TelemetrySample } from '../../telemetry';
+import { buildSpeedGraph, findStrongestImpact, type TelemetrySample } from '../../telemetry';
 import { radii, spacing } from '../../theme';
 import { Text } from '../ui';
 
@@ -27,10 +27,9 @@ export const SpeedGraph = memo(function SpeedGraph({ samples, impacts, ...area }
   const { linePath, areaPath } = buildSpeedGraph(samples, area);
   const marks = impacts
     .filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs)
-    .map(({ timeMs, peakG }) => ({ x: ((timeMs - startMs) / (endMs - startMs)) * width, peakG }))
-    .sort((left, right) => right.peakG - left.peakG);
+    .map(({ timeMs, peakG }) => ({ x: ((timeMs - startMs) / (endMs - startMs)) * width, peakG }));
   // Labels of close impacts would overlap, so only the strongest has one.
-  const [strongest] = marks;
+  const strongest = findStrongestImpact(marks);
 
   return (
     <View aria-hidden style={styles.graph}>

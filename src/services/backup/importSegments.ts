@@ -8,7 +8,7 @@ import {
   trips,
   type SegmentState,
 } from '../../database/schema';
-import { EMPTY_FILE_HASH, formatEvidenceTime, getSegmentRange } from '../../evidence';
+import { formatEvidenceTime, getSegmentRange, isInterrupted } from '../../evidence';
 import type { Schemas } from '../api/types';
 import type { Database } from '../platform';
 import { findSegment } from '../segments/queries';
@@ -23,7 +23,7 @@ function getImportedState({ link, contentState, metadata }: BackupSegment): Segm
   if (metadata?.state === 'deleted' || contentState === 'deleted') return 'deleted';
   if (contentState === 'available') return 'remote';
   if (metadata?.state === 'pruned') return 'pruned';
-  return link.sha256 === EMPTY_FILE_HASH ? 'missing' : 'remote_unsent';
+  return isInterrupted(link) ? 'missing' : 'remote_unsent';
 }
 
 function importTrip(

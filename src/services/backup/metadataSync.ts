@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm';
 
 import { gpsTracks, segments, type Segment, type UploadState } from '../../database/schema';
+import { containsIndex } from '../../utils/indexRange';
 import { getManifestState } from '../../utils/segmentStatus';
 import { isProblem } from '../api/errors';
 import type { Schemas } from '../api/types';
@@ -51,8 +52,8 @@ function buildMetadata(context: SessionContext, segment: Segment): Schemas['Segm
   const { id, tripId, index, state, sizeBytes, camera, hasAudio } = segment;
   const trip = findTrip(database, tripId);
   const track = database.select().from(gpsTracks).where(eq(gpsTracks.segmentId, id)).get();
-  const impacts = selectTripImpacts(database, tripId).filter(
-    ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
+  const impacts = selectTripImpacts(database, tripId).filter((impact) =>
+    containsIndex(impact, index),
   );
   const isVideoSent = segment.uploadState === 'uploading' || segment.uploadState === 'uploaded';
   return {

@@ -1,5 +1,7 @@
 import type { Segment } from '../../database/schema';
 import { getCoveredRange, isOutsideRange, MAX_MANIFEST_SEGMENTS } from '../../evidence';
+import { findStrongestImpact } from '../../telemetry';
+import { containsIndex } from '../../utils/indexRange';
 import { isAwaitingUpload } from '../../utils/segmentStatus';
 import { ServiceError } from '../api/errors';
 import type { SegmentsService, TripDetail } from '../segments/types';
@@ -28,9 +30,7 @@ export function checkRangeLength(segments: readonly Segment[]): void {
 export function getRangeDetail(segmentsService: SegmentsService, range: ExportRange): TripDetail {
   const { tripId, firstIndex, lastIndex } = range;
   const detail = segmentsService.getTripDetail(tripId);
-  const segments = detail?.segments.filter(
-    ({ index }) => index >= firstIndex && index <= lastIndex,
-  );
+  const segments = detail?.segments.filter(({ index }) => containsIndex(range, index));
   if (!detail || !segments?.length) {
     throw new ServiceError('no_video', `trip ${tripId}: no segment in ${firstIndex}..${lastIndex}`);
   }
@@ -41,7 +41,7 @@ export function getRangeDetail(segmentsService: SegmentsService, range: ExportRa
 }
 
 function findIncidentSegment({ segments, impacts }: TripDetail): Segment | undefined {
-  const [strongest] = [...impacts].sort((first, second) => second.peakG - first.peakG);
+  const strongest = findStrongestImpact(impacts);
   const impactSegment = strongest && segments.findLast(({ startedAt }) => startedAt <= strongest.t);
   return impactSegment ?? segments.find(({ isProtected }) => isProtected);
 }

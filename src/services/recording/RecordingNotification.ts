@@ -1,6 +1,7 @@
 import type { Observable } from '@legendapp/state';
 import type { i18n } from 'i18next';
 
+import { findStrongestImpact } from '../../telemetry';
 import { createFormatters } from '../../utils/formatters';
 import type { Platform, RecorderNotificationText } from '../platform';
 import { selectTripImpacts } from '../segments/queries';
@@ -31,7 +32,7 @@ export class RecordingNotification {
     const text = t('notifications.recording', { returnObjects: true });
     const tripId = this.state$.tripId.peek();
     const impacts = tripId === null ? [] : selectTripImpacts(database, tripId);
-    const [strongest] = impacts.sort((first, second) => second.peakG - first.peakG);
+    const strongest = findStrongestImpact(impacts);
     if (!strongest) return text;
 
     const { formatGForce, formatTime } = createFormatters({ ...this.settings$.peek(), t, clock });

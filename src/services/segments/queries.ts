@@ -12,6 +12,7 @@ import {
   type UserTotals,
 } from '../../database/schema';
 import { formatEvidenceTime, type TimeRange } from '../../evidence';
+import { containsIndex } from '../../utils/indexRange';
 import { defineStatement } from '../defineStatement';
 import type { Database } from '../platform';
 import type { Page, SegmentFilter, SegmentRange, StripCell, TripDetail } from './types';
@@ -157,13 +158,17 @@ export function selectTripStrip(database: Database, tripId: string): StripCell[]
   return getStripStatement(database).all({ tripId });
 }
 
-export function selectTripImpacts(database: Database, tripId: string): ImpactEvent[] {
-  return database
+const getImpactsStatement = defineStatement((database) =>
+  database
     .select()
     .from(impactEvents)
-    .where(eq(impactEvents.tripId, tripId))
+    .where(eq(impactEvents.tripId, sql.placeholder('tripId')))
     .orderBy(impactEvents.t)
-    .all();
+    .prepare(),
+);
+
+export function selectTripImpacts(database: Database, tripId: string): ImpactEvent[] {
+  return getImpactsStatement(database).all({ tripId });
 }
 
 /** Starts a query for segments together with their GPS samples. */
@@ -182,7 +187,7 @@ export function selectTripDetail(database: Database, trip: Trip): TripDetail {
   const impacts = selectTripImpacts(database, trip.id).map((impact) => ({
     ...impact,
     segmentIds: tripSegments
-      .filter(({ index }) => index >= impact.firstIndex && index <= impact.lastIndex)
+      .filter(({ index }) => containsIndex(impact, index))
       .map(({ id }) => id),
   }));
   return { trip, segments: tripSegments, impacts };

@@ -1,7 +1,5 @@
-import { eq } from 'drizzle-orm';
-
-import { openRecordings } from '../../database/schema';
 import type { Platform } from '../platform';
+import { findOpenRecording } from '../recording/journal';
 import { reportError } from '../reportError';
 import { getRecordingDirectory, type RecordingKey } from './paths';
 
@@ -10,8 +8,7 @@ export async function deleteUnusedDirectory(
   { database, files }: Platform,
   recording: RecordingKey,
 ): Promise<void> {
-  if (database.select().from(openRecordings).where(eq(openRecordings.id, recording.id)).get())
-    return;
+  if (findOpenRecording(database, recording.id)) return;
   const directory = getRecordingDirectory(recording);
   try {
     if ((await files.listDirectory(directory)).length === 0) await files.deletePath(directory);

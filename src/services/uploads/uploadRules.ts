@@ -9,10 +9,9 @@ import type { UploadTask } from './uploadTasks';
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 export const MAX_RETRY_DELAY_MS = 1_800_000;
 
-export interface QueueConditions extends Pick<
-  Settings,
-  'isWifiOnly' | 'isCellularAllowedForProtected'
-> {
+type NetworkSettings = Pick<Settings, 'isWifiOnly' | 'isCellularAllowedForProtected'>;
+
+export interface QueueConditions extends NetworkSettings {
   networkType: NetworkType;
   isSessionExpired: boolean;
   isPaused: boolean;
@@ -21,6 +20,10 @@ export interface QueueConditions extends Pick<
 }
 
 export type WaitReason = Exclude<UploadStatus, 'idle' | 'uploading' | 'retrying' | 'failed'>;
+
+export function isCellularAllowed(settings: NetworkSettings, isProtected: boolean): boolean {
+  return !settings.isWifiOnly || (isProtected && settings.isCellularAllowedForProtected);
+}
 
 /** Why a segment may not upload now, or null when it may. Such a wait is not an attempt. */
 export function findWaitReason(
@@ -32,9 +35,8 @@ export function findWaitReason(
   if (conditions.isPaused && !isForced) return 'paused';
   if (conditions.networkType === 'none') return 'waiting_for_network';
 
-  const isCellularAllowed =
-    isForced || !conditions.isWifiOnly || (isProtected && conditions.isCellularAllowedForProtected);
-  if (conditions.networkType === 'cellular' && !isCellularAllowed) return 'waiting_for_wifi';
+  const isWifiRequired = !isForced && !isCellularAllowed(conditions, isProtected);
+  if (conditions.networkType === 'cellular' && isWifiRequired) return 'waiting_for_wifi';
 
   const isRefused =
     conditions.quotaRefusal === 'all' ||

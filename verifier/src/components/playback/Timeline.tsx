@@ -4,6 +4,7 @@ import { IoPlayForward } from 'react-icons/io5';
 
 import {
   buildSpeedGraph,
+  findStrongestImpact,
   formatClockTime,
   formatSpeed,
   formatUtcOffset,
@@ -38,7 +39,7 @@ export function Timeline({ report, timeMs, units, onSeek }: Props) {
     [samples, range],
   );
   const speed = `${formatSpeed(graph.maxSpeedMps, units)} ${SPEED_UNIT_SYMBOLS[units]}`;
-  const [strongestImpact] = [...impactEvents].sort((left, right) => right.peakG - left.peakG);
+  const strongestImpact = findStrongestImpact(impactEvents);
 
   return (
     <div className={styles.timeline}>
