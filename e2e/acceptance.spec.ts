@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { listBlobPaths } from '../dev/runner/backend';
 import { en } from '../src/i18n/locales/en';
 import { ja } from '../src/i18n/locales/ja';
 import { expect, test } from './support/fixtures';
@@ -13,7 +14,6 @@ import {
   signIn,
   waitUntilPlaying,
 } from './support/screens';
-import { listBlobPaths } from './support/serverState';
 
 const MEBIBYTE = 1024 ** 2;
 

@@ -1,12 +1,10 @@
-import { readdir } from 'node:fs/promises';
-
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createHttpApi } from '../../src/services/api/createHttpApi';
 import { relaunchApp, switchNetwork } from '../fakes/backupFixtures';
 import { createTestServices } from '../fakes/createTestServices';
 import { recordTrip } from '../fakes/recordTrip';
-import { startTemporaryBackend } from '../runner/backend';
+import { listBlobPaths, startTemporaryBackend } from '../runner/backend';
 import { createEmail, PASSWORD } from './contractFixtures';
 import { BLOCK_REQUEST_PATTERN, FaultProxy } from './FaultProxy';
 
@@ -113,19 +111,12 @@ describe('the app against the Go server', () => {
   });
 
   it('leaves no blob and no clip of a deleted account', async () => {
-    const listBlobs = async () => {
-      const entries = await readdir(backend.server.blobDirectory, {
-        recursive: true,
-        withFileTypes: true,
-      });
-      return entries.filter((entry) => entry.isFile() && entry.parentPath.includes(segment.userId));
-    };
     await finishUpload();
-    expect(await listBlobs()).toHaveLength(3);
+    expect(await listBlobPaths(backend, segment.userId)).toHaveLength(3);
 
     await app.auth.deleteAccount({ provider: 'email', password: PASSWORD });
 
-    expect(await listBlobs()).toEqual([]);
+    expect(await listBlobPaths(backend, segment.userId)).toEqual([]);
     expect(app.platform.files.listFiles('recordings')).toEqual([]);
     await expect(app.auth.signIn(credentials)).rejects.toMatchObject({
       code: 'invalid_credentials',

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -71,4 +71,15 @@ export function startTemporaryBackend(env?: Record<string, string>): Promise<Bac
     teardown.addStep(backend.stop);
     return backend;
   });
+}
+
+/** The paths of the block files that the server stores for a user. */
+export async function listBlobPaths(backend: Backend, userId: string): Promise<string[]> {
+  const entries = await readdir(backend.server.blobDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter((entry) => entry.isFile() && entry.parentPath.includes(userId))
+    .map((entry) => join(entry.parentPath, entry.name));
 }

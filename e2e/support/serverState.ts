@@ -1,6 +1,4 @@
 import { createHash } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { expect, type APIRequestContext } from '@playwright/test';
 
@@ -26,15 +24,4 @@ export async function hashBackups(
         .digest('hex');
     }),
   );
-}
-
-/** The paths of the block files that the server stores for a user. */
-export async function listBlobPaths(backend: Backend, userId: string): Promise<string[]> {
-  const entries = await readdir(backend.server.blobDirectory, {
-    recursive: true,
-    withFileTypes: true,
-  });
-  return entries
-    .filter((entry) => entry.isFile() && entry.parentPath.includes(userId))
-    .map((entry) => join(entry.parentPath, entry.name));
 }
